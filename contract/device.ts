@@ -1,0 +1,5 @@
+import * as z from 'zod';
+
+import { lineSchema } from './text';
+
+export const deviceSchema = z.object({ pushToken: lineSchema(1024) });

@@ -1,0 +1,28 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import * as z from 'zod';
+
+import { lineSchema } from './text';
+
+export const NAME_MAX_LENGTH = 50;
+
+export const PHONE_COUNTRIES = ['CH', 'FR'] as const;
+export type PhoneCountry = (typeof PHONE_COUNTRIES)[number];
+
+/** Reads a number as people type it. `country` applies only without an international prefix. */
+export function readPhone(typed: string, country?: PhoneCountry) {
+  const phone = parsePhoneNumberFromString(typed, country);
+  return phone?.isValid() ? { e164: phone.number, spaced: phone.formatInternational() } : null;
+}
+
+export const phoneSchema = z
+  .string()
+  .refine((phone) => readPhone(phone)?.e164 === phone, 'phone_invalid')
+  .meta({ description: 'E.164', example: '+41791234567' });
+
+export const personSchema = z.object({
+  firstName: lineSchema(NAME_MAX_LENGTH),
+  lastName: lineSchema(NAME_MAX_LENGTH),
+  birthDate: z.iso.date(),
+  phone: phoneSchema,
+});
+export type Person = z.infer<typeof personSchema>;
