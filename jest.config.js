@@ -35,6 +35,7 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/ci/'],
       transform: { '\\.m?[jt]s$': '@swc/jest' },
       transformIgnorePatterns: [`node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
       moduleNameMapper: aliases,
