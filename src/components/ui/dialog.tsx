@@ -1,0 +1,37 @@
+import { type PropsWithChildren } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+
+import { Heading } from './heading';
+import { Text } from './text';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  onClose: () => void;
+}
+
+/** Open while mounted. Android's back button and the Escape key close it. */
+export function Dialog({ title, message, onClose, children }: DialogProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View
+        className="flex-1 items-center justify-center bg-scrim px-4 py-14"
+        onAccessibilityEscape={onClose}
+      >
+        <View className="max-h-full w-full max-w-[420px] overflow-hidden rounded-xl border border-border bg-card">
+          <ScrollView contentContainerClassName="gap-3 p-4">
+            <Heading size="lead">{title}</Heading>
+            {message ? <Text>{message}</Text> : null}
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
