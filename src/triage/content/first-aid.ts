@@ -1,0 +1,160 @@
+import {
+  ADULT,
+  BABY,
+  CHILD,
+  CHILD_FROM_1,
+  type FirstAidId,
+  FROM_1,
+  only,
+  type Prose,
+} from './define';
+
+export const FIRST_AID: Record<FirstAidId, [title: string, ...steps: Prose[]]> = {
+  unconscious: [
+    'Vérifiez la respiration',
+    'Appelez le 144 et mettez le haut-parleur.',
+    only(ADULT, 'Si la personne respire normalement, couchez-la sur le côté.'),
+    only(CHILD, 'Si votre enfant respire normalement, couchez-le sur le côté.'),
+    only(ADULT, 'Sinon, appuyez fort au milieu de la poitrine, deux fois par seconde.'),
+    only(CHILD_FROM_1, 'Sinon, soufflez 5 fois dans sa bouche, nez pincé.'),
+    only(BABY, 'Sinon, soufflez doucement 5 fois dans sa bouche et son nez.'),
+    only(CHILD, 'Alternez ensuite 30 pressions au milieu de la poitrine et 2 souffles.'),
+  ],
+  choking: [
+    'Aidez à respirer',
+    'Quelque chose bloque la gorge et la toux est impossible : donnez 5 tapes dans le dos.',
+    only(BABY, 'Tenez pour cela votre enfant à plat ventre sur votre bras, tête en bas.'),
+    only(BABY, 'Sans effet, retournez-le et appuyez 5 fois sur le sternum. Alternez.'),
+    only(FROM_1, 'Sans effet, comprimez 5 fois le haut du ventre, par derrière. Alternez.'),
+    'Si rien ne bloque : buste droit, et spray de secours ou stylo d’adrénaline si prescrit.',
+  ],
+  bleeding: [
+    'Arrêtez le saignement',
+    'Sur une plaie, appuyez fort avec un linge, sans relâcher.',
+    'Si un objet est planté, laissez-le et appuyez autour.',
+    'Position allongée, sauf si le sang vient du nez ou de la bouche.',
+  ],
+  anaphylaxis: [
+    'Réaction allergique grave',
+    'S’il y a un stylo d’adrénaline, injectez-le dans le côté de la cuisse.',
+    'Position allongée, jambes levées ; assise si la respiration est difficile.',
+    'Sans mieux après 5 minutes, utilisez le second stylo.',
+  ],
+  seizure: [
+    'Pendant les convulsions',
+    'Écartez les objets, protégez la tête et regardez l’heure.',
+    'Ne retenez pas les mouvements et ne mettez rien dans la bouche.',
+    'Dès la fin des secousses, position sur le côté.',
+  ],
+  'eye-rinse': [
+    'Rincez l’œil tout de suite',
+    'Faites couler de l’eau tiède dans l’œil ouvert, au moins 15 minutes.',
+    'Rincez du nez vers la tempe et retirez les lentilles s’il y en a.',
+    'Appelez le 144 sans cesser de rincer.',
+  ],
+  'skin-rinse': [
+    'Rincez la peau tout de suite',
+    'Protégez vos mains, ôtez les habits souillés et brossez toute poudre.',
+    'Rincez à grande eau jusqu’à l’arrivée des secours.',
+  ],
+  electric: [
+    'Coupez le courant',
+    'Ne touchez personne avant que le courant soit coupé.',
+    'Restez loin d’une ligne à haute tension.',
+  ],
+  burn: [
+    'Refroidissez une brûlure récente',
+    'Faites couler de l’eau tempérée 20 minutes, sur la brûlure seulement.',
+    'Ôtez bijoux et habits, sauf s’ils collent. Gardez le reste du corps au chaud.',
+  ],
+  'low-sugar': [
+    'Du sucre, tout de suite',
+    'Donnez du sucre ou une boisson sucrée, seulement si avaler est possible.',
+    'Sinon, rien par la bouche : position sur le côté, et glucagon s’il est prescrit.',
+  ],
+  poison: [
+    'En cas d’intoxication',
+    'Ne faites pas vomir. En cas de gaz ou de fumée, sortez à l’air libre.',
+    'Gardez l’emballage ou un reste du produit.',
+  ],
+  crisis: [
+    'Restez à deux',
+    only(ADULT, 'Demandez à une personne de confiance de rester sur place.'),
+    only(CHILD, 'Restez auprès de votre enfant et écoutez-le sans juger.'),
+    'Éloignez médicaments, armes et objets dangereux.',
+    'En cas de violence, mettez-vous à l’abri et appelez le 117.',
+  ],
+  spine: [
+    'Ne bougez ni la tête ni le dos',
+    'Pas de déplacement, sauf danger sur place ou vomissement.',
+    'Maintenez la tête dans l’axe du corps et couvrez contre le froid.',
+  ],
+  birth: [
+    'Si le bébé arrive',
+    'Ne tirez ni sur le bébé ni sur le cordon.',
+    'Si le cordon sort en premier : à genoux, tête au sol et bassin levé.',
+    'Séchez le nouveau-né et couvrez-le, peau contre peau.',
+  ],
+  cooling: [
+    'Rafraîchissez tout de suite',
+    'Gagnez un endroit frais et ôtez les habits en trop.',
+    'Mouillez la peau et faites du vent.',
+  ],
+  warming: [
+    'Réchauffez doucement',
+    'Gagnez un abri, ôtez les habits mouillés et couvrez.',
+    'Ne frottez pas la peau et évitez la chaleur directe.',
+  ],
+  snake: [
+    'Immobilisez le membre mordu',
+    'Ôtez bagues, montre et habits serrés. Évitez la marche.',
+    'Ni garrot, ni incision, ni aspiration.',
+  ],
+  battery: [
+    'Pile ou aimant : partez tout de suite',
+    'N’attendez pas de symptôme et ne faites pas vomir.',
+    'Emportez l’emballage s’il est sous la main.',
+  ],
+  'sit-up': [
+    'Aucun effort',
+    'Position demi-assise, habits desserrés.',
+    'Utilisez le spray de secours s’il a été prescrit pour ce cas.',
+  ],
+  'lie-down': [
+    'Position allongée',
+    'Sur le côté en cas de vomissement ou de grossesse.',
+    'Couvrez contre le froid.',
+  ],
+  stroke: [
+    'Chaque minute compte',
+    'Notez l’heure des premiers signes.',
+    'Rien par la bouche, pas même de l’aspirine.',
+  ],
+  embedded: [
+    'Laissez l’objet en place',
+    'Ne retirez rien et n’appuyez pas dessus.',
+    'Couvrez sans serrer.',
+  ],
+  nosebleed: [
+    'Pincez le nez',
+    'Position assise, tête penchée en avant.',
+    'Pincez la partie molle du nez 10 minutes, sans relâcher.',
+  ],
+  tooth: [
+    'Sauvez la dent',
+    'Tenez-la par la couronne, sans la frotter, et mettez-la dans du lait.',
+    'Un dentiste doit la replacer dans l’heure.',
+  ],
+  bite: ['Lavez la morsure', 'Lavez 15 minutes à l’eau et au savon.', 'Désinfectez, puis couvrez.'],
+  assault: [
+    'Mettez-vous en sécurité',
+    'En cas de danger, appelez la police au 117.',
+    'Si possible, pas de douche avant l’examen ; gardez les habits dans un sac en papier.',
+    'Les soins ne dépendent pas d’une plainte.',
+  ],
+  contagious: [
+    'Téléphonez avant de vous déplacer',
+    'Cela peut être très contagieux : prévenez le lieu de soins.',
+    'Restez à l’écart des autres bébés et des femmes enceintes.',
+  ],
+};

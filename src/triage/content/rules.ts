@@ -1,0 +1,113 @@
+import { type AgeBand } from '@balise/contract/age';
+
+import { temperatureText } from '../temperature';
+import { type Complaint, type SituationId, UNDER_6 } from './define';
+import { type DURATIONS } from './measures';
+import { type Source } from './sources';
+
+export interface Facts {
+  ageBand: AgeBand;
+  complaint: Complaint;
+  pain: number;
+  duration: (typeof DURATIONS)[number];
+  feverC: number | undefined;
+  feelsHot: boolean;
+  has: (situation: SituationId) => boolean;
+}
+
+interface Rule {
+  /** 2 is a flag, 3 a "consult today" sign. */
+  level: 2 | 3;
+  /** For the clinician's document. */
+  description: string;
+  source: Source;
+  applies: (facts: Facts) => boolean;
+  reason: (facts: Facts) => string;
+}
+
+export const feverFrom = ({ feverC }: Facts, limit: number) =>
+  feverC !== undefined && feverC >= limit;
+const colderThan = ({ feverC }: Facts, limit: number) => feverC !== undefined && feverC < limit;
+const feverish = (facts: Facts) => facts.feelsHot || feverFrom(facts, 38);
+
+export const painReason = ({ pain }: Facts) => `Douleur forte, à ${pain} sur 10`;
+
+export function feverReason({ feverC }: Facts): string {
+  if (feverC === undefined) return 'Fièvre probable';
+  return `${feverC >= 38 ? 'Fièvre' : 'Température basse,'} à ${temperatureText(feverC)}`;
+}
+
+/** What pain, duration and temperature mean beyond their weight. */
+export const RULES: readonly Rule[] = [
+  {
+    level: 2,
+    description: 'Douleur à 9 ou 10',
+    source: 'product',
+    applies: ({ pain }) => pain >= 9,
+    reason: painReason,
+  },
+  {
+    level: 2,
+    description: 'Avant 1 an : 38 °C ou plus, ou corps chaud sans mesure',
+    source: 'product',
+    applies: (facts) => facts.ageBand === '0-1' && feverish(facts),
+    reason: (facts) => `${feverReason(facts)} avant l’âge d’un an`,
+  },
+  {
+    level: 2,
+    description: 'Dès 1 an : 41 °C ou plus',
+    source: 'product',
+    applies: (facts) => facts.ageBand !== '0-1' && feverFrom(facts, 41),
+    reason: feverReason,
+  },
+  {
+    level: 2,
+    description: 'Avant 6 ans : moins de 36 °C',
+    source: 'under5',
+    applies: (facts) => UNDER_6.includes(facts.ageBand) && colderThan(facts, 36),
+    reason: feverReason,
+  },
+  {
+    level: 2,
+    description: 'Dès 6 ans : moins de 35 °C',
+    source: 'nhs/hypothermia',
+    applies: (facts) => !UNDER_6.includes(facts.ageBand) && colderThan(facts, 35),
+    reason: feverReason,
+  },
+  {
+    level: 2,
+    description: 'Défenses affaiblies : 38 °C ou plus, ou corps chaud',
+    source: 'chemo',
+    applies: (facts) => facts.has('weak-immunity') && feverish(facts),
+    reason: (facts) => `${feverReason(facts)} avec des défenses affaiblies`,
+  },
+  {
+    level: 2,
+    description: 'Grossesse ou suites de couches : 38 °C ou plus, ou corps chaud',
+    source: 'maternal',
+    applies: (facts) => facts.has('pregnant') && feverish(facts),
+    reason: (facts) => `${feverReason(facts)} pendant la grossesse ou après l’accouchement`,
+  },
+  {
+    level: 3,
+    description: 'Plus de 75 ans ou maladie chronique : 38 °C ou plus, ou corps chaud',
+    source: 'nhs/flu',
+    applies: (facts) => (facts.has('over-75') || facts.has('chronic-illness')) && feverish(facts),
+    reason: () => 'Fièvre chez une personne âgée ou atteinte d’une maladie chronique',
+  },
+  {
+    level: 3,
+    description: '39 °C ou plus, après 3 jours de maladie ou plus',
+    source: 'unverified',
+    applies: (facts) => feverFrom(facts, 39) && facts.duration.fromHours >= 72,
+    reason: () => 'Fièvre encore forte après 3 jours de maladie',
+  },
+  {
+    level: 3,
+    description: 'Durée au-delà de la limite propre au motif',
+    source: 'unverified',
+    applies: ({ complaint, duration }) =>
+      duration.fromHours > (complaint.consultAfterDays ?? Infinity) * 24,
+    reason: ({ duration }) => `Le problème dure depuis ${duration.label.toLowerCase()}`,
+  },
+];

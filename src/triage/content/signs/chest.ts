@@ -1,0 +1,99 @@
+import { ADULT, BABY, CHILD, FROM_1, FROM_6, FROM_12, sign, UNDER_12 } from '../define';
+
+const seated = { ages: FROM_12, aid: 'sit-up' } as const;
+
+export const CHEST = {
+  withSweat: sign(
+    'chest-with-sweat',
+    'Gêne dans la poitrine avec sueurs froides, nausée ou malaise',
+    'nhs/angina',
+    seated
+  ),
+  spreading: sign(
+    'chest-spreading',
+    'Douleur de la poitrine qui gagne un bras, la mâchoire ou le dos',
+    'nhs/angina',
+    seated
+  ),
+  tearing: sign(
+    'tearing-pain',
+    'Douleur brutale qui déchire la poitrine ou le haut du dos',
+    'unverified',
+    seated
+  ),
+  withBreathless: sign(
+    'chest-and-breathless',
+    'Douleur ou poids soudain dans la poitrine, avec manque d’air',
+    'breath',
+    { ages: FROM_6, aid: 'sit-up' }
+  ),
+  recentPressure: sign(
+    'recent-chest-pressure',
+    'Poitrine serrée comme dans un étau ces 3 derniers jours, même si c’est passé',
+    'unverified',
+    { ages: ADULT }
+  ),
+  breathlessAtRest: sign(
+    'breathless-at-rest',
+    'Manque d’air au repos, en parlant ou après quelques pas',
+    'unverified',
+    { ages: FROM_6, aid: 'sit-up' }
+  ),
+  laboured: sign(
+    'laboured-breathing',
+    'Respiration très rapide, ou peau qui se creuse entre les côtes',
+    'fever',
+    { ages: CHILD }
+  ),
+  relieverFails: sign(
+    'reliever-wears-off',
+    'Le spray de secours n’agit pas, ou moins de 4 heures',
+    'unverified',
+    { ages: FROM_1, aid: 'sit-up' }
+  ),
+  stridor: sign('stridor', 'Bruit aigu ou rauque à chaque inspiration, même au calme', 'throat'),
+  drooling: sign('cannot-swallow', 'Impossible d’avaler, même la salive', 'throat'),
+  coughBlood: sign(
+    'coughing-blood',
+    'Toux qui ramène du sang, plus que de simples filets',
+    'nhs/pulmonary-embolism'
+  ),
+  afterChoking: sign(
+    'cough-after-choking',
+    'Toux ou sifflement qui persiste après avoir avalé de travers',
+    'unverified'
+  ),
+  clotRisk: sign(
+    'clot-risk',
+    'Souffle court ou point de côté après opération, alitement ou long voyage',
+    'unverified',
+    { ages: FROM_12 }
+  ),
+  clotLeg: sign(
+    'calf-and-chest',
+    'Un mollet enflé, avec un souffle court ou une douleur dans la poitrine',
+    'nhs/deep-vein-thrombosis',
+    seated
+  ),
+  racing: sign(
+    'racing-heart',
+    'Cœur qui bat très vite ou en désordre en ce moment, au repos',
+    'unverified',
+    { ages: FROM_6 }
+  ),
+  shortOfBreath: sign(
+    'more-breathless',
+    'Souffle plus court que d’habitude, ou qui siffle',
+    'breath',
+    { ages: FROM_6 }
+  ),
+  barking: sign('barking-cough', 'Toux rauque, comme un aboiement', 'nhs/croup', {
+    ages: UNDER_12,
+  }),
+  babyWheeze: sign(
+    'baby-wheeze',
+    'Respiration qui siffle, ou qui oblige à arrêter de téter',
+    'nhs/bronchiolitis',
+    { ages: BABY }
+  ),
+};

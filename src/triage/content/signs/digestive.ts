@@ -1,0 +1,52 @@
+import { ADULT, CHILD, FROM_1, sign, UNDER_6 } from '../define';
+
+export const GUT = {
+  vomitBlood: sign('vomit-blood', 'Vomissement de sang, ou noir comme du marc de café', 'belly', {
+    aid: 'lie-down',
+  }),
+  aneurysm: sign(
+    'abrupt-pain-over-60',
+    'Douleur brutale et intense au ventre ou au dos, après 60 ans',
+    'unverified',
+    { ages: ADULT, aid: 'lie-down' }
+  ),
+  rigid: sign('rigid-belly', 'Le ventre est dur ou fait très mal au toucher', 'belly'),
+  severePain: sign('intense-belly-pain', 'Mal de ventre violent, qui ne lâche pas', 'belly', {
+    ages: FROM_1,
+  }),
+  movedRight: sign(
+    'moved-lower-right',
+    'La douleur s’est déplacée en bas à droite',
+    'nhs/appendicitis',
+    { ages: FROM_1 }
+  ),
+  blackStool: sign(
+    'black-stool',
+    'Selles noires comme du goudron, ou beaucoup de sang ou de caillots',
+    'rectal'
+  ),
+  childBlood: sign(
+    'child-bloody-stool',
+    'Diarrhée sanglante, ou selles comme de la gelée rouge',
+    'trousseau',
+    { ages: CHILD }
+  ),
+  adultBlood: sign('bloody-stool', 'Sang mêlé aux selles ou à la diarrhée', 'rectal', {
+    ages: ADULT,
+  }),
+  greenVomit: sign('green-vomit', 'Vomissement vert foncé', 'gastro'),
+  blocked: sign('no-stool-no-wind', 'Ventre gonflé, sans plus aucune selle ni aucun gaz', 'belly'),
+  groinLump: sign('groin-lump', 'Boule dure et douloureuse à l’aine ou au nombril', 'unverified'),
+  screamingFits: sign(
+    'screaming-fits',
+    'Crises de hurlements avec pâleur, jambes repliées',
+    'unverified',
+    { ages: UNDER_6 }
+  ),
+  keepsNothing: sign(
+    'keeps-no-drink',
+    'Toutes les boissons sont vomies depuis plus de 8 heures',
+    'gastro'
+  ),
+  jaundice: sign('yellow-skin', 'Peau ou blanc des yeux jaunes', 'nhs/jaundice'),
+};

@@ -1,0 +1,74 @@
+import { ADULT, FROM_1, sign } from '../define';
+
+export const INJURY = {
+  highEnergy: sign(
+    'high-energy',
+    'Choc à grande vitesse, plongeon, ou chute de plus de 1 m ou 5 marches',
+    'head',
+    { aid: 'spine' }
+  ),
+  spine: sign(
+    'neck-after-accident',
+    'Après un choc : forte douleur de la nuque, ou membres faibles ou engourdis',
+    'bone',
+    { aid: 'spine' }
+  ),
+  skull: sign(
+    'skull-signs',
+    'Crâne enfoncé, liquide clair par le nez, ou sang dans ou derrière l’oreille',
+    'head',
+    { aid: 'spine' }
+  ),
+  stab: sign('stab', 'Plaie profonde au cou, à la poitrine, au ventre ou au dos', 'unverified', {
+    aid: 'bleeding',
+  }),
+  severed: sign(
+    'severed-or-open',
+    'Os qui sort de la peau, ou partie du corps sectionnée ou broyée',
+    'wound',
+    { aid: 'bleeding' }
+  ),
+  hip: sign(
+    'hip-after-fall',
+    'Douleur à la hanche après une chute, impossible de se relever',
+    'nhs/broken-hip',
+    { ages: ADULT }
+  ),
+  coldLimb: sign(
+    'cold-white-limb',
+    'Un bras ou une jambe soudain froid, blanc et douloureux',
+    'unverified'
+  ),
+  deformed: sign('deformed', 'Membre déformé, déboîté ou qui semble cassé', 'bone'),
+  numb: sign('numb-beyond', 'Sensation ou mouvement perdus au-delà de la blessure', 'bone'),
+  deepWound: sign('deep-wound', 'Plaie profonde, ou dont les bords restent écartés', 'wound', {
+    aid: 'bleeding',
+  }),
+  knockedOut: sign('knocked-out', 'Perte de connaissance ou trou de mémoire après le choc', 'head'),
+  afterHeadBlow: sign(
+    'after-head-blow',
+    'Choc récent à la tête, suivi de vomissements, somnolence ou douleur tenace',
+    'head'
+  ),
+  hotJoint: sign(
+    'joint-and-fever',
+    'Fièvre avec une articulation enflée, ou un membre qui ne bouge plus',
+    'nhs/septic-arthritis'
+  ),
+  hardToUse: sign(
+    'hard-to-use',
+    'Grande peine à s’appuyer sur le membre ou à le bouger',
+    'nhs/sprains-and-strains'
+  ),
+  calf: sign(
+    'swollen-calf',
+    'Un seul mollet ou une seule jambe enflés et douloureux',
+    'nhs/deep-vein-thrombosis',
+    { ages: FROM_1 }
+  ),
+  tetanus: sign(
+    'tetanus-unsure',
+    'Plaie, avec un vaccin contre le tétanos trop ancien ou incertain',
+    'unverified'
+  ),
+};

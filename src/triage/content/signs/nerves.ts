@@ -1,0 +1,60 @@
+import { ADULT, BABY, FROM_1, FROM_6, sign } from '../define';
+
+export const NERVES = {
+  thunderclap: sign('thunderclap', 'Mal de tête atroce, arrivé d’un seul coup', 'headache', {
+    ages: FROM_6,
+  }),
+  stiffNeck: sign(
+    'fever-stiff-neck',
+    'Fièvre avec nuque raide ou lumière insupportable',
+    'headache',
+    { ages: FROM_1 }
+  ),
+  fontanelle: sign(
+    'bulging-fontanelle',
+    'Fontanelle (dessus du crâne) bombée, même au calme',
+    'fever',
+    { ages: BABY }
+  ),
+  sightLoss: sign('sight-lost', 'Vue soudain perdue ou double, même un instant', 'stroke', {
+    ages: FROM_6,
+    aid: 'stroke',
+  }),
+  balance: sign(
+    'balance-lost',
+    'Perte soudaine de l’équilibre : impossible de marcher droit',
+    'stroke',
+    { ages: FROM_1, aid: 'stroke' }
+  ),
+  collapse: sign('collapse', 'Malaise qui dure, avec grande pâleur et sueurs froides', 'belly', {
+    aid: 'lie-down',
+  }),
+  fainted: sign(
+    'recent-blackout',
+    'Perte de connaissance ou convulsions ces dernières 24 heures',
+    'unverified'
+  ),
+  arteritis: sign(
+    'temple-jaw',
+    'Après 50 ans : tempe sensible, ou mâchoire qui fatigue en mâchant',
+    'headache',
+    { ages: ADULT }
+  ),
+  saddle: sign(
+    'saddle-numbness',
+    'Perte de sensation entre les jambes ou autour de l’anus',
+    'back',
+    { ages: FROM_6 }
+  ),
+  sphincters: sign(
+    'back-and-bladder',
+    'Mal de dos avec peine nouvelle à uriner, ou fuites d’urine ou de selles',
+    'back',
+    { ages: FROM_6 }
+  ),
+  growingWeakness: sign(
+    'growing-weakness',
+    'Les deux jambes ou les deux bras perdent leur force ou leur sensibilité',
+    'back'
+  ),
+};

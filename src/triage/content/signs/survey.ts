@@ -1,0 +1,91 @@
+import { type Complaint, FROM_6, sign } from '../define';
+import { CHEST } from './chest';
+import { GUT } from './digestive';
+import { GENERAL } from './general';
+import { HARM } from './harm';
+import { INJURY } from './injury';
+import { ECTOPIC } from './maternal';
+import { NERVES } from './nerves';
+import { SKIN } from './skin';
+import { URINARY } from './urinary';
+
+/** A head-to-toe survey, for complaints that point to no part of the body. */
+export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situations'> = {
+  call: [
+    NERVES.collapse,
+    CHEST.withSweat,
+    NERVES.thunderclap,
+    NERVES.stiffNeck,
+    NERVES.fontanelle,
+    NERVES.sightLoss,
+    NERVES.balance,
+    GUT.vomitBlood,
+    SKIN.anaphylaxis,
+    HARM.attempt,
+    INJURY.highEnergy,
+    INJURY.coldLimb,
+  ],
+  emergency: [
+    CHEST.breathlessAtRest,
+    CHEST.laboured,
+    CHEST.recentPressure,
+    CHEST.racing,
+    NERVES.fainted,
+    NERVES.growingWeakness,
+    GENERAL.listless,
+    GENERAL.inconsolable,
+    GENERAL.refusesFeeds,
+    GUT.rigid,
+    GUT.blackStool,
+    URINARY.retention,
+    URINARY.testicle,
+    ECTOPIC.pain,
+    GENERAL.dry,
+    GENERAL.ketotic,
+    GENERAL.tropics,
+    GENERAL.afterSurgery,
+    SKIN.spreadingFever,
+    HARM.suicidal,
+    HARM.psychosis,
+    HARM.toxic,
+    HARM.sexualAssault,
+    INJURY.afterHeadBlow,
+    INJURY.deformed,
+    INJURY.deepWound,
+    sign(
+      'treatment-cut-off',
+      'Dialyse ou insuline manquée, ou panne d’une sonde ou d’un appareil implanté',
+      'unverified'
+    ),
+    sign('sent-by-doctor', 'Un médecin ou un laboratoire a dit d’aller à l’hôpital', 'unverified'),
+  ],
+  today: [
+    sign('worse-daily', 'Le problème s’aggrave nettement de jour en jour', 'unverified'),
+    sign(
+      'stops-daily-life',
+      'Les activités de tous les jours sont devenues impossibles',
+      'unverified',
+      { ages: FROM_6 }
+    ),
+    sign(
+      'medicine-problem',
+      'Un médicament indispensable manque ou est mal supporté',
+      'unverified'
+    ),
+    GENERAL.drinksLess,
+    CHEST.shortOfBreath,
+    INJURY.calf,
+    SKIN.infected,
+    URINARY.burning,
+    GUT.jaundice,
+    GENERAL.thirst,
+    SKIN.bruises,
+  ],
+  situations: {
+    pregnant: 3,
+    'weak-immunity': 3,
+    'blood-thinner': 3,
+    'chronic-illness': 3,
+    'over-75': 3,
+  },
+};

@@ -1,0 +1,41 @@
+import { type Level } from '@/models/assessment';
+
+import { type Facts, feverFrom, feverReason, painReason, RULES } from './content/rules';
+
+const CONSULT_TODAY_WEIGHT = 4;
+
+interface Finding {
+  level: Level;
+  text: string;
+}
+
+function scoreOf(facts: Facts, consultToday: boolean): number {
+  const weights =
+    (consultToday ? CONSULT_TODAY_WEIGHT : 0) +
+    (facts.pain >= 7 ? 1 : 0) +
+    (feverFrom(facts, 40) ? 2 : 0) +
+    facts.duration.weight;
+  return weights + (facts.pain >= 7 ? 3 : 0) + (feverFrom(facts, 39) ? 2 : 0);
+}
+
+/** The level of a questionnaire that ran to its end, and the answers that decided it. */
+export function grade(signs: Finding[], facts: Facts): { level: Level; reasons: string[] } {
+  const ruled = RULES.filter((rule) => rule.applies(facts)).map(({ level, reason }) => ({
+    level,
+    text: reason(facts),
+  }));
+  const findingsAt = (level: Level) =>
+    [...signs, ...ruled].filter((finding) => finding.level === level).map(({ text }) => text);
+
+  const flags = findingsAt(2);
+  if (flags.length > 0) return { level: 2, reasons: flags };
+
+  const { alwaysConsult } = facts.complaint;
+  const reasons = [...(alwaysConsult ? [alwaysConsult] : []), ...findingsAt(3)];
+  const score = scoreOf(facts, reasons.length > 0);
+  if (score < 4) return { level: 4, reasons: ['Aucun signe d’alerte dans vos réponses'] };
+
+  if (facts.pain >= 7) reasons.push(painReason(facts));
+  if (feverFrom(facts, 39)) reasons.push(feverReason(facts));
+  return { level: score >= 8 ? 2 : 3, reasons };
+}
