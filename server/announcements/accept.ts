@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+
+import { birthDateProblem } from '@balise/contract/age';
+import { type AnnouncementRequest } from '@balise/contract/announcement';
+import { expiryOf } from '@balise/contract/announcement-state';
+import { genevaClock, MINUTE_MS } from '@balise/contract/geneva-time';
+import { sql } from 'kysely';
+
+import { type Context } from '../context';
+import { type AnnouncementRow } from '../database/tables';
+import { type Caller } from '../http/credentials';
+import { ProblemError } from '../http/problem';
+import { isAccepting } from '../intake/stall';
+import { type Quota, refuseOverQuota, spendQuotas } from '../limits/quota';
+import { findNotice, noSuchNotice } from './announcements';
+import { generateReference } from './reference';
+import { toStatus } from './status';
+
+// An insert is tried again if its reference was taken, or the notice in its way has just ended.
+const MAX_TRIES = 3;
+
+function newRow(request: AnnouncementRequest, secretHash: Buffer, now: number): AnnouncementRow {
+  const { id, installId, departmentId, ...details } = request;
+  const expectedAt = now + request.etaMinutes * MINUTE_MS;
+  return {
+    id: randomUUID(),
+    client_id: id,
+    secret_hash: secretHash,
+    reference: generateReference(),
+    department_id: departmentId,
+    install_id: installId.toLowerCase(),
+    details,
+    state: 'sent',
+    revision: 1,
+    sent_at: new Date(now),
+    expected_at: new Date(expectedAt),
+    expires_at: new Date(expiryOf(now, expectedAt)),
+    received_at: null,
+    ended_at: null,
+  };
+}
+
+/** Checks the department, stores the notice, queues its message and counts it, in one statement. */
+async function insert(context: Context, row: AnnouncementRow, sender: string): Promise<boolean> {
+  const { db, pool, settings } = context;
+  const quotas: Quota[] = [
+    {
+      key: `notices:${row.install_id}`,
+      allowed: settings.NOTICES_PER_HOUR_PER_INSTALL,
+      wording: 'notices an hour from one install',
+    },
+    {
+      key: `notices:${sender}`,
+      allowed: settings.NOTICES_PER_HOUR_PER_ADDRESS,
+      wording: 'notices an hour from one address',
+    },
+  ];
+  const statement = sql`
+    WITH created AS (
+      INSERT INTO announcements (id, client_id, secret_hash, reference, department_id, install_id,
+        details, state, revision, sent_at, expected_at, expires_at)
+      SELECT ${row.id}, ${row.client_id}, ${row.secret_hash}, ${row.reference}, id,
+        ${row.install_id}, ${row.details}, ${row.state}, ${row.revision}, ${row.sent_at},
+        ${row.expected_at}, ${row.expires_at}
+      FROM departments
+      WHERE id = ${row.department_id} AND ${isAccepting(context)}
+        AND NOT EXISTS (SELECT FROM retired_references WHERE reference = ${row.reference})
+      ON CONFLICT DO NOTHING
+      RETURNING id, revision, department_id, expected_at, sent_at
+    ), spent AS (${spendQuotas(quotas, row.sent_at.getTime())})
+    INSERT INTO outbox (announcement_id, revision, department_id, expected_at, created_at,
+      next_attempt_at, kind, sender)
+    SELECT created.*, sent_at, 'notice', ${sender} FROM created`.compile(db);
+  const { rowCount } = await pool
+    .query({ name: 'accept-notice', text: statement.sql, values: [...statement.parameters] })
+    .catch((error) => refuseOverQuota(context, quotas, error));
+  return rowCount === 1;
+}
+
+async function refuseIfBlocked(context: Context, request: AnnouncementRequest): Promise<void> {
+  const department = await context.db
+    .selectFrom('departments')
+    .select(isAccepting(context).as('accepting'))
+    .where('id', '=', request.departmentId)
+    .executeTakeFirst();
+  if (!department) throw new ProblemError('unknown_department', 'No such department.');
+  if (!department.accepting) {
+    throw new ProblemError(
+      'department_not_accepting',
+      'This department takes no notices at the moment. Call it instead.'
+    );
+  }
+  const active = await findNotice(
+    context,
+    sql`install_id = ${request.installId} AND ended_at IS NULL AND client_id <> ${request.id}`
+  );
+  if (active) {
+    throw new ProblemError(
+      'active_announcement_exists',
+      'This install already has an active notice. Cancel it first.'
+    );
+  }
+}
+
+/** The notice that this request repeats, or the cancel that overtook it. */
+async function findRepeated(context: Context, clientId: string, secretHash: Buffer) {
+  const withSecret = sql`secret_hash = ${secretHash}`;
+  const own = await findNotice(context, sql`client_id = ${clientId} AND ${withSecret}`);
+  if (own) return own;
+  const someoneElses = sql<boolean>`
+    client_id = ${clientId} AND NOT ${withSecret} AND department_id IS NOT NULL`;
+  if (await findNotice(context, someoneElses)) throw noSuchNotice();
+  return undefined;
+}
+
+/** A repeat gets the stored notice, ahead of any reason to refuse a new one. */
+export async function acceptNotice(context: Context, request: AnnouncementRequest, caller: Caller) {
+  const { birthDate, patientType, summary } = request;
+  const today = genevaClock(context.now()).date;
+  const fault = birthDateProblem(birthDate, today, { patientType, ageBand: summary?.ageBand });
+
+  for (let tries = 0; tries < MAX_TRIES; tries += 1) {
+    const row = newRow(request, caller.secretHash, context.now());
+    if (!fault && (await insert(context, row, caller.sender))) {
+      return { created: true, status: toStatus({ ...row, delivery: 'pending' }) };
+    }
+    const repeated = await findRepeated(context, request.id, caller.secretHash);
+    if (repeated) return { created: false, status: toStatus(repeated) };
+    if (fault) throw new ProblemError('invalid_request', `body/birthDate ${fault}`);
+    await refuseIfBlocked(context, request);
+  }
+  throw new ProblemError('unavailable', 'The notice could not be stored. Try again.');
+}

@@ -1,0 +1,49 @@
+import Fastify from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+
+import { type Settings } from '../settings';
+import { refuseBrokenHttp, replyWithProblem } from './errors';
+import { loggingOptions, type LogStream } from './logging';
+import { ProblemError } from './problem';
+
+// Every reply is JSON for a program: no browser may run, frame or keep it.
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+/** Fastify with this server's manners, and no route yet. */
+export function createApp(settings: Settings, logStream?: LogStream) {
+  const app = Fastify({
+    ...loggingOptions(settings.LOG_LEVEL, logStream),
+    bodyLimit: settings.BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    return503OnClosing: false,
+    frameworkErrors: replyWithProblem,
+    clientErrorHandler: refuseBrokenHttp,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  // Reply schemas type the handlers and feed OpenAPI. Stored data is not judged again on its way out.
+  app.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  app.setErrorHandler(replyWithProblem);
+  app.setNotFoundHandler(() => {
+    throw new ProblemError('not_found', 'No such call. /openapi.json lists them.');
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    // Many clients label even an absent body, which Fastify would then refuse to parse.
+    const { headers } = request.raw;
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+      headers['content-type'] &&= undefined;
+    }
+    done();
+  });
+  app.removeContentTypeParser('text/plain');
+  return app;
+}
+
+export type App = ReturnType<typeof createApp>;

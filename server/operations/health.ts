@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import * as z from 'zod';
+
+import { type Context } from '../context';
+import { type App } from '../http/app';
+import { ProblemError } from '../http/problem';
+
+const okSchema = z.object({ status: z.literal('ok') });
+const OK = { status: 'ok' } as const;
+
+interface HealthSources {
+  isDraining(): boolean;
+}
+
+export function serveHealth(app: App, { db }: Context, sources: HealthSources): void {
+  app.get(
+    '/health',
+    { schema: { summary: 'Check the instance and its database', response: { 200: okSchema } } },
+    async () => {
+      await sql`SELECT 1`.execute(db);
+      return OK;
+    }
+  );
+
+  const probe = (summary: string) =>
+    ({ config: { rateLimit: false }, schema: { summary, response: { 200: okSchema } } }) as const;
+
+  app.get('/health/live', probe('Check that the process answers'), () => OK);
+
+  // Ready without the database too: waits are then still served, from memory.
+  app.get('/health/ready', probe('Check that the instance wants traffic'), () => {
+    if (sources.isDraining()) throw new ProblemError('unavailable', 'This instance is stopping.');
+    return OK;
+  });
+}
