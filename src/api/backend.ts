@@ -10,11 +10,17 @@ import {
   type TravelTime,
 } from '@balise/contract/travel';
 
+export const TIMEOUT_MS = 10_000;
+
 /** With `no_answer` the server may or may not have acted. */
 export class BackendError extends Error {
   constructor(readonly code: ProblemCode | 'no_answer') {
     super(code);
   }
+}
+
+export function failureOf(error: unknown): BackendError['code'] {
+  return error instanceof BackendError ? error.code : 'no_answer';
 }
 
 /** Every call rejects with a `BackendError`. */
@@ -30,7 +36,8 @@ export interface Backend {
     secret: string,
     signal?: AbortSignal
   ): Promise<AnnouncementStatus>;
-  readAnnouncement(serverId: string, secret: string): Promise<AnnouncementStatus>;
+  /** Takes the server's id or the phone's. */
+  readAnnouncement(id: string, secret: string): Promise<AnnouncementStatus>;
   delayAnnouncement(
     serverId: string,
     secret: string,

@@ -32,3 +32,19 @@ export interface Announcement extends Omit<AnnouncementDraft, 'patient'> {
   createdAt: string;
   updatedAt: string;
 }
+
+/** What the server asks for before it reads or changes a notice. */
+interface NoticeKey {
+  id: string;
+  secret: string;
+}
+
+/**
+ * All that the phone has open with the server. A notice leaves the phone only once no cancel is
+ * owed, so at most one ever is.
+ */
+export interface Ledger {
+  current: (Announcement & NoticeKey) | null;
+  /** `silent` when the app tidies up after a lapsed notice, and the user asked for nothing. */
+  owedCancel: (NoticeKey & { silent?: true }) | null;
+}
