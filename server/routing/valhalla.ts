@@ -1,0 +1,65 @@
+import type { Point } from '@balise/contract/travel';
+import { decode } from '@googlemaps/polyline-codec';
+
+import { valhallaConfig } from './valhalla-config';
+
+const SHAPE_PRECISION = 6;
+// Too far apart, unconnected, no road nearby, no stop near the destination, and no path found.
+const NO_ROUTE_CODES = new Set([154, 170, 171, 440, 441, 442, 443]);
+
+export interface TransitStop {
+  name: string;
+  lat: number;
+  lon: number;
+  departure_date_time?: string;
+  arrival_date_time?: string;
+}
+
+export interface Maneuver {
+  type: number;
+  /** Seconds. */
+  time: number;
+  /** Kilometres. */
+  length: number;
+  begin_shape_index: number;
+  end_shape_index: number;
+  travel_type: string;
+  street_names?: string[];
+  begin_street_names?: string[];
+  roundabout_exit_count?: number;
+  sign?: { exit_toward_elements?: { text: string }[] };
+  transit_info?: { short_name?: string; headsign?: string; transit_stops: TransitStop[] };
+}
+
+export interface Path {
+  maneuvers: Maneuver[];
+  shape: Point[];
+}
+
+/** Resolves to null if there is no route. `options` are those of Valhalla's route service. */
+export type FindPath = (from: Point, to: Point, options: object) => Promise<Path | null>;
+
+// Loaded on demand: the package has no build for Windows or Intel Macs.
+const loadValhalla = () => import('@valhallajs/valhallajs');
+
+export async function openValhalla(buildDir: string): Promise<FindPath> {
+  const { Actor } = await loadValhalla();
+  const actor = new Actor(valhallaConfig(buildDir));
+  return async (from, to, options) => {
+    try {
+      const { trip } = await actor.route({
+        locations: [from, to].map(({ lat, lng }) => ({ lat, lon: lng })),
+        directions_type: 'maneuvers',
+        ...options,
+      });
+      const [{ maneuvers, shape }] = trip.legs;
+      return {
+        maneuvers,
+        shape: decode(shape, SHAPE_PRECISION).map(([lat, lng]) => ({ lat, lng })),
+      };
+    } catch (error) {
+      if (NO_ROUTE_CODES.has((error as { code: number }).code)) return null;
+      throw error;
+    }
+  };
+}
