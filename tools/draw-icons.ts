@@ -26,7 +26,7 @@ const PICTURES: Record<string, Picture> = {
   'monochrome-icon': { pixels: 1024, scale: 0.58, beacon: light.white },
   'splash-light': { pixels: 1024, scale: 1, beacon: light.primary },
   'splash-dark': { pixels: 1024, scale: 1, beacon: dark.primary },
-  'notification-icon': { pixels: 96, scale: 1.25, beacon: light.white },
+  'notification-icon': { pixels: 96, scale: 1.2, beacon: light.white },
   favicon: {
     pixels: 96,
     scale: 1.05,
