@@ -67,10 +67,12 @@ export function createNoticeDesk(departments: () => Department[], now: () => num
     return found;
   }
 
-  function refusalOf({ birthDate, patientType, departmentId, installId }: AnnouncementRequest) {
+  function refusalOf(body: AnnouncementRequest) {
+    const { birthDate, patientType, departmentId, installId, summary } = body;
+    const expected = { patientType, ageBand: summary?.ageBand };
     const department = departments().find(({ id }) => id === departmentId);
     const today = genevaClock(now()).date;
-    if (birthDateProblem(birthDate, today, { patientType })) return 'invalid_request';
+    if (birthDateProblem(birthDate, today, expected)) return 'invalid_request';
     if (!department) return 'unknown_department';
     if (!department.acceptsAnnouncements) return 'department_not_accepting';
     const own = notices.filter(({ request }) => request.installId === installId);

@@ -73,8 +73,9 @@ export function createStandInBackend(
       .reverse();
   }
 
-  const ownsDevice = (installId: string, secret: string) =>
-    (devices.get(installId)?.secret ?? secret) === secret;
+  function checkOwner(installId: string, secret: string) {
+    if ((devices.get(installId)?.secret ?? secret) !== secret) throw new BackendError('not_found');
+  }
 
   const backend: Backend = {
     listDepartments: () => answer(() => settings.departments),
@@ -103,12 +104,13 @@ export function createStandInBackend(
       }),
     putDevice: (installId, secret, pushToken) =>
       answer(() => {
-        if (!ownsDevice(installId, secret)) throw new BackendError('not_found');
+        checkOwner(installId, secret);
         devices.set(installId, { secret, pushToken });
       }),
     deleteDevice: (installId, secret) =>
       answer(() => {
-        if (ownsDevice(installId, secret)) devices.delete(installId);
+        checkOwner(installId, secret);
+        devices.delete(installId);
       }),
     onServerTime(listener) {
       timeListeners.add(listener);

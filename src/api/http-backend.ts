@@ -12,12 +12,22 @@ const NO_CONTENT = 204;
 
 const coordinates = ({ lat, lng }: Point) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
 const path = (...segments: string[]) => `/${segments.map(encodeURIComponent).join('/')}`;
-const bearer = (secret: string) => ({ Authorization: `Bearer ${secret}` });
+
+const withSecret = (secret: string, request: AxiosRequestConfig): AxiosRequestConfig => ({
+  ...request,
+  headers: {
+    Authorization: `Bearer ${secret}`,
+    // axios would label a POST without a body as a form.
+    'Content-Type': request.data ? 'application/json' : false,
+  },
+});
 
 export function createHttpBackend(baseUrl: string): Backend {
   const timeListeners = new Set<(serverTime: number) => void>();
 
-  function reportTime({ headers }: AxiosResponse) {
+  function reportTime({ headers }: AxiosResponse, askedAt: number) {
+    // A reply that waited while the app was suspended tells a time long past.
+    if (Date.now() - askedAt > TIMEOUT_MS) return;
     // A cache on the way keeps the original date, and says how long it held the reply.
     const serverTime = Date.parse(headers.date) + Number(headers.age ?? 0) * 1000;
     if (Number.isFinite(serverTime)) timeListeners.forEach((listener) => listener(serverTime));
@@ -25,26 +35,27 @@ export function createHttpBackend(baseUrl: string): Backend {
 
   /** A reply outside the contract comes from a captive portal or a proxy, and proves nothing. */
   async function call<T = void>(request: AxiosRequestConfig, schema?: ZodType<T>): Promise<T> {
+    const askedAt = Date.now();
     const response = await axios
       .request({ baseURL: baseUrl, timeout: TIMEOUT_MS, validateStatus: null, ...request })
       .catch(() => Promise.reject(new BackendError('no_answer')));
 
     if (response.status >= 300) {
       const problem = problemSchema.safeParse(response.data).data;
-      if (problem) reportTime(response);
+      if (problem) reportTime(response, askedAt);
       throw new BackendError(problem?.code ?? 'no_answer');
     }
     const reply = schema?.safeParse(response.data);
     if (!(reply?.success ?? response.status === NO_CONTENT)) throw new BackendError('no_answer');
-    reportTime(response);
+    reportTime(response, askedAt);
     return reply?.data as T;
   }
 
   const callAnnouncement = (secret: string, request: AxiosRequestConfig) =>
-    call({ ...request, headers: bearer(secret) }, announcementStatusSchema);
+    call(withSecret(secret, request), announcementStatusSchema);
 
   const callDevice = (installId: string, secret: string, request: AxiosRequestConfig) =>
-    call({ ...request, url: path('devices', installId), headers: bearer(secret) });
+    call(withSecret(secret, { ...request, url: path('devices', installId) }));
 
   return {
     listDepartments: () => call({ url: '/departments' }, departmentSchema.array()),

@@ -39,13 +39,18 @@ async function prepare() {
 }
 
 async function askPermission() {
-  const { granted, canAskAgain } = await getPermissionsAsync();
-  if (granted || !canAskAgain) return granted;
+  const known = await getPermissionsAsync();
+  if (known.granted || !known.canAskAgain) return known;
   await prepare();
-  return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
+  return requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }
 
-const requestPermission = () => askPermission().catch(() => false);
+// Only `status` tells that Android has switched the app's notifications off.
+const requestPermission = () =>
+  askPermission().then(
+    ({ status }) => status === 'granted',
+    () => false
+  );
 
 const schedule = (request: Parameters<typeof scheduleNotificationAsync>[0]) =>
   succeeds(

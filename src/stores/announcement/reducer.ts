@@ -10,7 +10,7 @@ export type LedgerEvent = { id: string } & (
   | { type: 'answered'; status: AnnouncementStatus }
   | { type: 'delayed'; status: AnnouncementStatus; etaMinutes: number }
   | { type: 'failed'; failure: Announcement['failure'] }
-  | { type: 'retried' | 'cancelled' | 'cancelAccepted' | 'lapsed' | 'dismissed' }
+  | { type: 'retried' | 'cancelled' | 'cancelAccepted' | 'redated' | 'lapsed' | 'dismissed' }
 );
 
 export const EMPTY_LEDGER: Ledger = { current: null, owedCancel: null };
@@ -49,9 +49,9 @@ export function reduce(ledger: Ledger, event: LedgerEvent, now: string): Ledger 
 
   function become(notice: Notice, owed = owedCancel): Ledger {
     if (notice === current) return ledger;
-    const patient = isFinal(notice.state) ? null : notice.patient;
+    const erased = isFinal(notice.state) && { patient: null, secret: '' };
     const failure = notice.state === 'failed' ? notice.failure : null;
-    return { current: { ...notice, patient, failure, updatedAt: now }, owedCancel: owed };
+    return { current: { ...notice, ...erased, failure, updatedAt: now }, owedCancel: owed };
   }
 
   const after = (move: Parameters<typeof nextState>[1], change?: Partial<Notice>) => {
@@ -70,6 +70,8 @@ export function reduce(ledger: Ledger, event: LedgerEvent, now: string): Ledger 
       return become(after('submit'));
     case 'cancelled':
       return become(after('cancel'), cancelToOwe(ledger));
+    case 'redated':
+      return become({ ...current, createdAt: now });
     case 'lapsed': {
       // The server may hold it for longer, after a send or a delay whose reply was lost.
       const owed = owedCancel ?? { id: current.id, secret: current.secret, silent: true };

@@ -55,6 +55,16 @@ export function createAnnouncementStore(needs: Needs) {
       return current && (await keeper.record({ type, id: current.id })) ? current.id : null;
     }
 
+    async function checkTime() {
+      const { current } = await keeper.read();
+      if (!current) return;
+      const { id, state, createdAt } = current;
+      // Dated by a clock that ran ahead, a failed notice would never lapse.
+      if (state === 'failed' && createdAt > now()) await keeper.record({ type: 'redated', id });
+      const isOver = clock.getState().atLeast() >= lapsesAt(current);
+      if (isOver) await keeper.record({ type: 'lapsed', id });
+    }
+
     async function start(draft: AnnouncementDraft): Promise<SendOutcome> {
       const { current } = get();
       if (current && isActive(current.state)) {
@@ -96,10 +106,7 @@ export function createAnnouncementStore(needs: Needs) {
       delay: async (etaMinutes) => isOnline() && courier.sendDelay(etaMinutes),
       async refresh() {
         if (isOnline()) await courier.sendOwedCancel().then(courier.poll);
-        const { current } = await keeper.read();
-        if (current && clock.getState().atLeast() >= lapsesAt(current)) {
-          await keeper.record({ type: 'lapsed', id: current.id });
-        }
+        await checkTime();
       },
       async takePush(status) {
         const { current } = await keeper.read();

@@ -15,11 +15,11 @@ export async function renewInstallation(
   ledger: Ledger | null
 ) {
   await records.write('storageKey', null);
-  const remainder = withoutNotice(ledger ?? EMPTY_LEDGER);
-  await records.write('ledger', remainder.owedCancel ? remainder : null);
   for (const key of Object.keys(DIRECTORY) as StoredKey[]) {
     if (DIRECTORY[key].secure && key !== 'ledger') await records.write(key, null);
   }
+  const remainder = withoutNotice(ledger ?? EMPTY_LEDGER);
+  await records.write('ledger', remainder.owedCancel ? remainder : null);
   const storageKey = random.secret();
   localStorage.reset(storageKey);
   const device = { installId: random.uuid(), secret: random.secret(), pushToken: null };
