@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { departmentsCommand } from './departments/commands';
+import { geodataCommand } from './geodata/commands';
 import { keysCommand } from './hospital-keys/commands';
 import { exitWith } from './lib/exit';
 
@@ -8,5 +9,6 @@ new Command('admin')
   .description('Manages the Balise database at DATABASE_URL, after migrating it.')
   .addCommand(departmentsCommand)
   .addCommand(keysCommand)
+  .addCommand(geodataCommand)
   .parseAsync()
   .catch(exitWith);

@@ -4,7 +4,7 @@ import { exitWith } from './lib/exit';
 import { readSettings } from './settings';
 import { startServer } from './start';
 
-const CLOSE_TIMEOUT_SECONDS = 20;
+const CLOSE_TIMEOUT_SECONDS = 30;
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);

@@ -31,7 +31,7 @@ const settingsSchema = z.object({
   INTAKE_STALL_SECONDS: seconds.default(300),
   INTAKE_TIMEOUT_SECONDS: seconds.default(10),
   INTAKE_RETRY_SECONDS: seconds.default(1),
-  INTAKE_MAX_REFUSALS: count.default(6),
+  INTAKE_MAX_REFUSALS: count.default(10),
   SWEEP_SECONDS: seconds.default(5),
   SHUTDOWN_DRAIN_SECONDS: z.coerce.number().min(0).max(300).default(0),
 });

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { serveAddresses } from './addresses/routes';
 import { serveAnnouncements } from './announcements/routes';
 import { serveBoard } from './board/board';
 import { type Context } from './context';
@@ -9,11 +10,15 @@ import { serveDevices } from './devices/routes';
 import { createApp } from './http/app';
 import { type LogStream } from './http/logging';
 import { serveOpenApi } from './http/openapi';
+import { startDelivery } from './intake/delivery';
 import { serveHospitalNotices } from './intake/routes';
 import { limitRequestRate } from './limits/request-rate';
 import { serveOccupancy } from './occupancy/routes';
 import { serveHealth } from './operations/health';
+import { createMetrics } from './operations/metrics';
+import { serveMetrics } from './operations/metrics-listener';
 import { startSweeps } from './operations/sweeps';
+import { serveRouting } from './routing/routes';
 import { type Settings } from './settings';
 
 // Under the phone's 10 s, so that it hears a refusal instead of nothing.
@@ -38,7 +43,7 @@ export async function startServer(
     idle_in_transaction_session_timeout: 2 * STATEMENT_TIMEOUT_MS,
   });
   app.addHook('onClose', () => database.pool.end());
-  const context: Context = { ...database, settings, now, log: app.log };
+  const context: Context = { ...database, settings, now, log: app.log, metrics: createMetrics() };
   let draining = false;
 
   async function close(): Promise<void> {
@@ -51,16 +56,21 @@ export async function startServer(
     await limitRequestRate(app, settings.REQUESTS_PER_MINUTE_PER_ADDRESS);
     await serveOpenApi(app);
     const board = await serveBoard(app, context);
+    const metricsUrl = await serveMetrics(app, context, board);
+    const delivery = await startDelivery(context);
+    app.addHook('onClose', delivery.stop);
     app.addHook('onClose', startSweeps(context));
 
     serveOccupancy(app, context, board);
-    serveAnnouncements(app, context, () => undefined);
+    serveAnnouncements(app, context, delivery.deliverTo);
     serveHospitalNotices(app, context);
     serveDevices(app, context);
-    serveHealth(app, context, { isDraining: () => draining });
+    serveAddresses(app, context);
+    const routingHealth = await serveRouting(app, context, board);
+    serveHealth(app, context, { routingHealth, isDraining: () => draining });
 
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-    return { url, log: app.log, close };
+    return { url, metricsUrl, log: app.log, close };
   } catch (error) {
     await app.close();
     throw error;

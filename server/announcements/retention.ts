@@ -14,7 +14,7 @@ const BATCH = 1000;
 function batchOf(lookup: Lookup, endedBefore: number): Lookup {
   return sql`id = ANY(ARRAY(
     SELECT id FROM announcements WHERE ${lookup} AND ended_at <= ${new Date(endedBefore)}
-    ORDER BY ended_at LIMIT ${BATCH} FOR UPDATE SKIP LOCKED
+    ORDER BY ended_at LIMIT ${BATCH} FOR NO KEY UPDATE SKIP LOCKED
   ))`;
 }
 

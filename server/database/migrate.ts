@@ -2,8 +2,9 @@ import { type Migration, Migrator } from 'kysely';
 
 import { type Database, openDatabase } from './connection';
 import { core } from './migrations/001-core';
+import { addresses } from './migrations/002-addresses';
 
-const MIGRATIONS: Record<string, Migration> = { '001-core': core };
+const MIGRATIONS: Record<string, Migration> = { '001-core': core, '002-addresses': addresses };
 
 /** The migrator holds a lock, so instances may start together. */
 async function migrate(db: Database): Promise<void> {

@@ -17,15 +17,29 @@ const typedPhoneSchema = z
   .transform((typed) => readPhone(typed, 'CH')?.e164)
   .pipe(z.string('expected a phone number such as 022 372 33 11 or +41223723311'));
 
+const exceptionSchema = scheduleSchema.shape.exceptions.unwrap().element.strict();
+const typedScheduleSchema = z.strictObject({
+  ...scheduleSchema.shape,
+  exceptions: z
+    .array(exceptionSchema)
+    .refine(
+      (list) => new Set(list.map(({ date }) => date)).size === list.length,
+      'expected one exception a date'
+    )
+    .optional()
+    .pipe(scheduleSchema.shape.exceptions),
+});
+
 const recordSchema = z
   .strictObject({
     ...departmentSchema.shape,
     phone: typedPhoneSchema,
     openHours: z.string().optional(),
-    schedule: scheduleSchema.strict().optional(),
+    schedule: typedScheduleSchema.optional(),
     intake: intakeSchema.optional(),
     withdrawn: z.boolean().default(false),
   })
+  .refine(({ lat, lng }) => lat > lng, 'lat and lng look swapped: Geneva is at lat 46.2, lng 6.1')
   .refine(({ openHours = '', schedule }) => schedule !== undefined || saysAlwaysOpen(openHours), {
     path: ['openHours'],
     error: `expected "${ROUND_THE_CLOCK}": any other hours need a "schedule", or the department would be shown as always open`,

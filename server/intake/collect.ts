@@ -7,6 +7,7 @@ import { ofDepartment } from '../announcements/lookup';
 import { IDENTITY_KEPT_MS } from '../announcements/retention';
 import { deliveryColumn, toStatus } from '../announcements/status';
 import { type Context } from '../context';
+import { unclaimed } from './outbox';
 import { collectsNotices, markWorking } from './stall';
 
 export const listedNoticeSchema = announcementStatusSchema.extend(
@@ -24,13 +25,7 @@ export async function collectNotices(
     SELECT ${collectsNotices} FROM departments WHERE id = ${departmentId})`;
   // One statement sees one moment, so it takes from the outbox exactly what it lists.
   const rows = await db
-    .with(
-      'delivered',
-      () => sql`(DELETE FROM outbox WHERE (announcement_id, revision) IN (
-        SELECT announcement_id, revision FROM outbox
-        WHERE department_id = ${departmentId} AND NOT set_aside AND ${collects}
-        FOR UPDATE SKIP LOCKED))`
-    )
+    .with('delivered', () => db.deleteFrom('outbox').where(unclaimed(departmentId, collects)))
     .with('recovered', () => markWorking(db, departmentId).where(collectsNotices))
     .selectFrom('announcements')
     .selectAll()

@@ -4,21 +4,28 @@ import * as z from 'zod';
 import { type Context } from '../context';
 import { type App } from '../http/app';
 import { ProblemError } from '../http/problem';
+import { routingHealthSchema } from '../routing/router';
 
 const okSchema = z.object({ status: z.literal('ok') });
 const OK = { status: 'ok' } as const;
 
 interface HealthSources {
   isDraining(): boolean;
+  routingHealth(): z.infer<typeof routingHealthSchema>;
 }
 
 export function serveHealth(app: App, { db }: Context, sources: HealthSources): void {
   app.get(
     '/health',
-    { schema: { summary: 'Check the instance and its database', response: { 200: okSchema } } },
+    {
+      schema: {
+        summary: 'Check the instance and its database',
+        response: { 200: okSchema.extend({ routing: routingHealthSchema }) },
+      },
+    },
     async () => {
       await sql`SELECT 1`.execute(db);
-      return OK;
+      return { ...OK, routing: sources.routingHealth() };
     }
   );
 
