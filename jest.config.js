@@ -11,7 +11,7 @@ const PHONE_SOURCE_PACKAGES = [
   'nativewind',
   'standard-navigation',
 ];
-const ESM_ONLY_PACKAGES = ['fastify-type-provider-zod'];
+const ESM_ONLY_PACKAGES = ['fastify-type-provider-zod', 'osm-pbf-parser-node'];
 
 // A `.test.tsx` file runs as each phone platform; a `.test.ts` file runs in plain Node.
 const phone = (platform) => ({

@@ -19,7 +19,7 @@ const variablesOf = (palette: Record<string, string>) =>
   Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color]));
 
 export default {
-  content: [path.join(__dirname, 'src/{app,components}/**/*.tsx')],
+  content: [path.join(__dirname, 'src/{app,components}/**/*.{ts,tsx}')],
   darkMode: 'class',
   presets: [nativewind],
   theme: {

@@ -8,7 +8,10 @@ import {
 
 import { variants } from './variants';
 
-const Surface = createPressable({ Root: (props: NativeProps) => <NativePressable {...props} /> });
+// gluestack forwards the ref to the view, but declares it as a ref to the props.
+const Surface = createPressable({
+  Root: (props: NativeProps) => <NativePressable {...props} />,
+}) as typeof NativePressable;
 
 const surfaceClasses = variants({
   base: 'active:opacity-70 web:outline-2 web:outline-offset-2 web:outline-primary web:focus-visible:outline',
