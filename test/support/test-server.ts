@@ -129,6 +129,7 @@ export async function startTestServer({ departments = DEPARTMENTS, ...overrides 
     hospital,
     importDepartments,
     startInstance,
+    stopFirstInstance: first.close,
     logLines,
     now,
     /** Moves the time of the server's rules, but not its `Date` header. */
