@@ -14,7 +14,7 @@ const NOISE_RATIO = 0.25;
 
 function namedComplaints(ageBand: AgeBand): Complaint[] {
   return COMPLAINTS.filter((complaint) => complaint !== other && suits(complaint, ageBand))
-    .map((complaint) => ({ complaint, key: foldText(complaint.label) }))
+    .map((complaint) => ({ complaint, key: foldText(complaint.label).replace(/\W/g, ' ') }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ complaint }) => complaint);
 }

@@ -1,6 +1,9 @@
+import { type AgeBand } from '@balise/contract/age';
+
 import { type AnswerValue } from '@/models/assessment';
 
 import { type RatedSign, requireComplaint, signGroups } from './complaint';
+import { type Complaint } from './content/define';
 import {
   accepts,
   measureQuestions,
@@ -22,10 +25,36 @@ interface Path {
   found: RatedSign[];
 }
 
+type Group = keyof ReturnType<typeof signGroups>;
+
+interface Layout {
+  screens: Map<string, RatedSign[][]>;
+  measures: Question[];
+}
+
+// A path is rebuilt several times a screen, from a layout that no answer changes.
+const layouts = new Map<string, Layout>();
+
+function layoutOf(complaint: Complaint, ageBand: AgeBand): Layout {
+  const key = `${complaint.code} ${ageBand}`;
+  const layout = layouts.get(key) ?? {
+    screens: new Map(
+      Object.entries(signGroups(complaint, ageBand)).map(([group, signs]) => [
+        group,
+        splitIntoScreens(signs),
+      ])
+    ),
+    measures: measureQuestions(ageBand),
+  };
+  layouts.set(key, layout);
+  return layout;
+}
+
 /** The screens of a check. Each depends on earlier answers only; a missing one is taken as no. */
 export function pathOf({ ageBand, complaintCode, answers }: Check): Path {
   const complaint = requireComplaint(complaintCode);
-  const groups = signGroups(complaint, ageBand);
+  const { screens, measures } = layoutOf(complaint, ageBand);
+  const screensOf = (group: Group) => screens.get(group) ?? [];
   const steps: Step[] = [];
   const found: RatedSign[] = [];
   const reached = (level: number) => found.some((sign) => sign.level <= level);
@@ -55,13 +84,15 @@ export function pathOf({ ageBand, complaintCode, answers }: Check): Path {
     askScreen(`${id}+${tapped.id}`, hidden, areSituations);
   }
 
-  function askGroup(name: keyof typeof groups) {
-    splitIntoScreens(groups[name]).forEach((signs, index) =>
+  function askGroup(name: Group) {
+    screensOf(name).forEach((signs, index) =>
       askScreen(`${name}-${index + 1}`, signs, name === 'situations')
     );
   }
 
-  groups.opening.forEach((sign) => askScreen(sign.id, [sign]));
+  screensOf('opening')
+    .flat()
+    .forEach((sign) => askScreen(sign.id, [sign]));
   askGroup('call');
   askGroup('situations');
   if (complaint.implies === 'pregnant' || found.some((sign) => sign.id === 'pregnant')) {
@@ -70,11 +101,11 @@ export function pathOf({ ageBand, complaintCode, answers }: Check): Path {
   }
   askGroup('emergency');
   // "Consult today" signs weigh once and never beat a flag: past that, only their help matters.
-  splitIntoScreens(groups.today).forEach((signs, index) => {
+  screensOf('today').forEach((signs, index) => {
     if (reached(3)) askScreen(`today-${index + 1}-help`, signs.filter(addsHelp));
     else askScreen(`today-${index + 1}`, signs);
   });
-  if (!reached(1)) measureQuestions(ageBand).forEach(show);
+  if (!reached(1)) measures.forEach(show);
   return { steps, found };
 }
 

@@ -1,5 +1,6 @@
 import { type Level } from '@/models/assessment';
 
+import { sentencesFor } from './content/define';
 import { type Facts, feverFrom, feverReason, painReason, RULES } from './content/rules';
 
 const CONSULT_TODAY_WEIGHT = 4;
@@ -7,6 +8,10 @@ const CONSULT_TODAY_WEIGHT = 4;
 interface Finding {
   level: Level;
   text: string;
+}
+
+function textsAt(level: Level, findings: Finding[]): string[] {
+  return findings.filter((finding) => finding.level === level).map(({ text }) => text);
 }
 
 function scoreOf(facts: Facts, consultToday: boolean): number {
@@ -24,14 +29,13 @@ export function grade(signs: Finding[], facts: Facts): { level: Level; reasons: 
     level,
     text: reason(facts),
   }));
-  const findingsAt = (level: Level) =>
-    [...signs, ...ruled].filter((finding) => finding.level === level).map(({ text }) => text);
-
-  const flags = findingsAt(2);
+  const flags = textsAt(2, [...signs, ...ruled]);
   if (flags.length > 0) return { level: 2, reasons: flags };
 
-  const { alwaysConsult } = facts.complaint;
-  const reasons = [...(alwaysConsult ? [alwaysConsult] : []), ...findingsAt(3)];
+  const { alwaysConsult = [] } = facts.complaint;
+  const reasons = [...sentencesFor(alwaysConsult, facts.ageBand), ...textsAt(3, signs)];
+  // Duration and fever already have a weight: counted twice, they could add up to an emergency.
+  if (scoreOf(facts, reasons.length > 0) < 4) reasons.push(...textsAt(3, ruled));
   const score = scoreOf(facts, reasons.length > 0);
   if (score < 4) return { level: 4, reasons: ['Aucun signe d’alerte dans vos réponses'] };
 

@@ -44,18 +44,17 @@ export function searchWords(typed: string): string[] {
 /** How well typed words name a complaint; 0 when they do not. A whole phrase beats a part. */
 export function relevance(complaint: Complaint, words: string[]): number {
   const scores = phrasesOf(complaint).map((phrase, rank) => {
+    const unmatched = new Set(phrase);
     let score = 0;
-    let matched = 0;
-    for (const known of phrase) {
-      const best = Math.max(
-        0,
-        ...words.map((word, index) =>
-          likeness(word, known, index === words.length - 1 && !VAGUE.has(word))
-        )
-      );
-      score += best * (VAGUE.has(known) ? 0.1 : 1);
-      if (best > 0 || VAGUE.has(known)) matched++;
-    }
+    words.forEach((word, index) => {
+      // « mal » nearly always opens « mal à… », and is not the start of « malaise ».
+      const stillTyping = index === words.length - 1 && word !== 'mal';
+      const known = [...unmatched].find((candidate) => likeness(word, candidate, stillTyping));
+      if (!known) return;
+      unmatched.delete(known);
+      score += likeness(word, known, stillTyping) * (VAGUE.has(known) ? 0.1 : 1);
+    });
+    const matched = phrase.length - [...unmatched].filter((word) => !VAGUE.has(word)).length;
     // Earlier phrases, the label first, win ties.
     return score && (score * matched) / phrase.length / (1 + rank / 1000);
   });

@@ -1,7 +1,13 @@
 import { type Level } from '@/models/assessment';
 
 import { GENERAL_ADVICE } from './care';
-import { ADULT, CHILD, type ComplaintAdvice, only, type Prose } from './define';
+import { ADULT, BABY, CHILD, type ComplaintAdvice, only, type Prose } from './define';
+
+const USUAL_DOCTOR = [
+  only(ADULT, 'Appelez aujourd’hui votre médecin ou la centrale de garde.'),
+  only(CHILD, 'Appelez aujourd’hui le pédiatre ou la centrale de garde.'),
+];
+const BABY_FEVER = only(BABY, 'Dès 38 °C, allez aux urgences.');
 
 /** Frames a complaint's own advice with what its level always says. */
 export function adviceAt(
@@ -28,19 +34,15 @@ export function adviceAt(
       };
     case 3:
       return {
-        do: [
-          only(ADULT, 'Appelez aujourd’hui votre médecin ou la centrale de garde.'),
-          only(CHILD, 'Appelez aujourd’hui le pédiatre ou la centrale de garde.'),
-          own.care,
-        ],
+        do: [own.contact ?? USUAL_DOCTOR, own.care],
         avoid: own.avoid,
-        returnIf: own.emergencyIf,
+        returnIf: [own.emergencyIf, BABY_FEVER],
       };
     case 4:
       return {
         do: [own.care, 'Votre pharmacie peut vous conseiller.'],
         avoid: own.avoid,
-        returnIf: own.consultIf ?? GENERAL_ADVICE.consultIf,
+        returnIf: [own.consultIf ?? GENERAL_ADVICE.consultIf, BABY_FEVER],
       };
   }
 }

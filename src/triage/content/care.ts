@@ -18,12 +18,11 @@ export const NO_FOOD = [
 ];
 
 export const NO_NSAID = 'Pas d’ibuprofène ni d’aspirine sans avis médical.';
-export const NOTE_ONSET = 'Notez l’heure à laquelle les signes ont commencé.';
 export const COLD_PACK = 'Appliquez du froid dans un linge, quelques minutes à la fois.';
 
 /** Safe whatever the complaint, so it also serves results whose complaint no longer exists. */
 export const GENERAL_ADVICE = {
-  prepare: NOTE_ONSET,
+  prepare: 'Notez l’heure à laquelle les signes ont commencé.',
   onTheWay: 'Choisissez la position la plus confortable pour le trajet.',
   avoidUrgent: 'Pas d’effort, ni de nouveau médicament sans avis médical.',
   callIf: 'Un malaise, une confusion ou une peine à respirer survient.',

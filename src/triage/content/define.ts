@@ -83,6 +83,8 @@ export interface ComplaintAdvice {
   onTheWay: Prose;
   /** Levels 1 and 2. */
   avoidUrgent: Prose;
+  /** Level 3: whom to call, when it is not the usual doctor. */
+  contact?: Prose;
   /** Levels 3 and 4. */
   care: Prose;
   avoid: Prose;
@@ -106,7 +108,7 @@ export interface Complaint extends Pointers {
   /** "Consult today" signs. */
   today?: readonly Sign[];
   /** The complaint is itself a "consult today" sign, and this is the reason given. */
-  alwaysConsult?: string;
+  alwaysConsult?: Prose;
   /** Lasting longer than this is a "consult today" sign. */
   consultAfterDays?: 2 | 7 | 21;
   /** The level that a situation gives on its own; at 4 it counts only with a fever. */

@@ -153,8 +153,8 @@ export const FIRST_AID: Record<FirstAidId, [title: string, ...steps: Prose[]]> =
     'Les soins ne dépendent pas d’une plainte.',
   ],
   contagious: [
-    'Téléphonez avant de vous déplacer',
-    'Cela peut être très contagieux : prévenez le lieu de soins.',
+    'Prévenez avant d’entrer en salle d’attente',
+    'Cela peut être très contagieux : téléphonez au lieu de soins.',
     'Restez à l’écart des autres bébés et des femmes enceintes.',
   ],
 };

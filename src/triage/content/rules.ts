@@ -16,7 +16,7 @@ export interface Facts {
 }
 
 interface Rule {
-  /** 2 is a flag, 3 a "consult today" sign. */
+  /** 2 is a flag. 3 is a "consult today" sign that counts only against self-care. */
   level: 2 | 3;
   /** For the clinician's document. */
   description: string;
@@ -70,7 +70,7 @@ export const RULES: readonly Rule[] = [
   {
     level: 2,
     description: 'Dès 6 ans : moins de 35 °C',
-    source: 'nhs/hypothermia',
+    source: 'unverified',
     applies: (facts) => !UNDER_6.includes(facts.ageBand) && colderThan(facts, 35),
     reason: feverReason,
   },

@@ -16,6 +16,8 @@ export const fever: Complaint = {
   call: [
     NERVES.stiffNeck,
     NERVES.fontanelle,
+    { ...CHEST.drooling, ages: FROM_1 },
+    NERVES.drowsy,
     sign('feels-like-dying', 'État qui s’effondre, avec l’impression de mourir', 'sepsis', {
       ages: FROM_12,
     }),
@@ -29,6 +31,7 @@ export const fever: Complaint = {
     GENERAL.dry,
     GENERAL.rigors,
     GENERAL.feverRash,
+    GENERAL.kawasaki,
     GENERAL.tropics,
     GENERAL.afterSurgery,
     INJURY.hotJoint,
@@ -56,7 +59,9 @@ export const fever: Complaint = {
     CHEST.shortOfBreath,
     SKIN.infected,
     SKIN.tick,
-    sign('fever-and-spots', 'Éruption apparue avec la fièvre', 'unverified'),
+    sign('fever-and-spots', 'Éruption apparue avec la fièvre', 'nhs/measles', {
+      aid: 'contagious',
+    }),
     GUT.keepsNothing,
     sign('fever-over-65', 'Fièvre à 65 ans ou plus', 'nhs/flu', { ages: ADULT }),
   ],
@@ -79,7 +84,7 @@ export const fever: Complaint = {
     emergencyIf:
       'Boire devient impossible ou l’état se dégrade. Nuque raide ou taches violettes : appelez le 144.',
     consultIf: [
-      only(BABY, 'Votre enfant boit moins. Dès 38 °C, allez aux urgences.'),
+      only(BABY, 'Votre enfant boit moins.'),
       only(FROM_1, 'La fièvre dure plus de 3 jours, atteint 40 °C ou un nouveau signe apparaît.'),
     ],
   },

@@ -1,4 +1,4 @@
-import { ADULT, BABY, CHILD, FROM_1, FROM_6, FROM_12, sign, UNDER_12 } from '../define';
+import { ADULT, CHILD, FROM_1, FROM_6, FROM_12, sign, UNDER_6, UNDER_12 } from '../define';
 
 const seated = { ages: FROM_12, aid: 'sit-up' } as const;
 
@@ -38,6 +38,12 @@ export const CHEST = {
     'Manque d’air au repos, en parlant ou après quelques pas',
     'unverified',
     { ages: FROM_6, aid: 'sit-up' }
+  ),
+  abrupt: sign(
+    'abrupt-breathless',
+    'Essoufflement arrivé d’un coup, ou avec le cœur qui s’emballe',
+    'nhs/pulmonary-embolism',
+    { ages: FROM_6 }
   ),
   laboured: sign(
     'laboured-breathing',
@@ -90,10 +96,22 @@ export const CHEST = {
   barking: sign('barking-cough', 'Toux rauque, comme un aboiement', 'nhs/croup', {
     ages: UNDER_12,
   }),
-  babyWheeze: sign(
-    'baby-wheeze',
-    'Respiration qui siffle, ou qui oblige à arrêter de téter',
+  youngWheeze: sign(
+    'young-wheeze',
+    'Sifflement dans la poitrine à chaque respiration',
     'nhs/bronchiolitis',
-    { ages: BABY }
+    { ages: UNDER_6 }
+  ),
+  burning: sign(
+    'chest-burning',
+    'Brûlure inhabituelle dans la poitrine, depuis plus de 15 minutes',
+    'nhs/angina',
+    { ages: ADULT, aid: 'sit-up' }
+  ),
+  asthmaWorsening: sign(
+    'asthma-worsening',
+    'Crise d’asthme qui empire malgré le maximum de spray de secours',
+    'unverified',
+    { ages: FROM_1, aid: 'sit-up' }
   ),
 };

@@ -1,4 +1,4 @@
-import { ADULT, CHILD, FROM_1, sign, UNDER_6 } from '../define';
+import { ADULT, BABY, CHILD, FROM_1, sign, UNDER_6 } from '../define';
 
 export const GUT = {
   vomitBlood: sign('vomit-blood', 'Vomissement de sang, ou noir comme du marc de café', 'belly', {
@@ -49,4 +49,8 @@ export const GUT = {
     'gastro'
   ),
   jaundice: sign('yellow-skin', 'Peau ou blanc des yeux jaunes', 'nhs/jaundice'),
+  projectile: sign('projectile-vomit', 'Vomissements en jet après chaque repas', 'unverified', {
+    ages: BABY,
+  }),
+  babyBlood: sign('nappy-blood', 'Sang dans les selles', 'baby', { ages: BABY }),
 };

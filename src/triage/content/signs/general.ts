@@ -1,4 +1,4 @@
-import { BABY, FROM_1, FROM_6, sign, UNDER_6 } from '../define';
+import { BABY, FROM_1, FROM_6, sign, UNDER_6, UNDER_12 } from '../define';
 
 export const GENERAL = {
   dry: sign('no-urine', 'Pas d’urine depuis 12 heures, ou yeux creux et bouche sèche', 'gastro'),
@@ -8,7 +8,7 @@ export const GENERAL = {
     'gastro',
     { ages: UNDER_6 }
   ),
-  refusesFeeds: sign('refuses-feeds', 'Refus de plusieurs tétées ou biberons de suite', 'under5', {
+  refusesFeeds: sign('refuses-feeds', 'Refus de plusieurs tétées ou biberons de suite', 'gastro', {
     ages: BABY,
   }),
   inconsolable: sign('inconsolable', 'Pleurs que rien ne calme depuis plus de 2 heures', 'nantes', {
@@ -66,4 +66,16 @@ export const GENERAL = {
     'unverified'
   ),
   weightLoss: sign('weight-loss', 'Perte de poids sans raison', 'unverified'),
+  pallor: sign('pale-and-tired', 'Pâleur et fatigue inhabituelles depuis des jours', 'unverified'),
+  earache: sign(
+    'earache',
+    'Oreille douloureuse, qui coule ou sans cesse touchée en pleurant',
+    'ear'
+  ),
+  kawasaki: sign(
+    'fever-red-eyes-lips',
+    'Fièvre depuis 5 jours, avec yeux et lèvres rouges ou mains enflées',
+    'unverified',
+    { ages: UNDER_12 }
+  ),
 };

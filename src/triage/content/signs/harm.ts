@@ -1,4 +1,4 @@
-import { FROM_6, sign } from '../define';
+import { FROM_6, FROM_12, sign } from '../define';
 
 const crisis = { ages: FROM_6, aid: 'crisis', line: 'distress' } as const;
 
@@ -43,5 +43,28 @@ export const HARM = {
     'Coups ou secousses infligés par quelqu’un, même soupçonnés',
     'head',
     { line: 'police' }
+  ),
+  eyeSplash: sign(
+    'eye-splash',
+    'Produit corrosif dans l’œil : déboucheur, acide, javel, ciment…',
+    'tox',
+    { aid: 'eye-rinse' }
+  ),
+  corrosive: sign(
+    'chemical-burn',
+    'Peau brûlée par un produit chimique',
+    'nhs/acid-and-chemical-burns',
+    { aid: 'skin-rinse' }
+  ),
+  needle: sign(
+    'used-needle',
+    'Piqûre avec une aiguille usagée ces 3 derniers jours',
+    'nhs/hiv-and-aids'
+  ),
+  withdrawal: sign(
+    'withdrawal',
+    'Tremblements et sueurs après l’arrêt de l’alcool ou de calmants',
+    'unverified',
+    { ages: FROM_12 }
   ),
 };

@@ -1,4 +1,4 @@
-import { ADULT, FROM_1, sign } from '../define';
+import { ADULT, FROM_1, FROM_12, sign } from '../define';
 
 export const INJURY = {
   highEnergy: sign(
@@ -40,7 +40,11 @@ export const INJURY = {
     'unverified'
   ),
   deformed: sign('deformed', 'Membre déformé, déboîté ou qui semble cassé', 'bone'),
-  numb: sign('numb-beyond', 'Sensation ou mouvement perdus au-delà de la blessure', 'bone'),
+  numb: sign(
+    'numb-beyond',
+    'Fourmillements, perte de sensation ou paralysie au-delà de la blessure',
+    'bone'
+  ),
   deepWound: sign('deep-wound', 'Plaie profonde, ou dont les bords restent écartés', 'wound', {
     aid: 'bleeding',
   }),
@@ -49,6 +53,12 @@ export const INJURY = {
     'after-head-blow',
     'Choc récent à la tête, suivi de vomissements, somnolence ou douleur tenace',
     'head'
+  ),
+  blowOnThinner: sign(
+    'head-blow-on-thinner',
+    'Choc récent à la tête, même léger, sous anticoagulant',
+    'head',
+    { ages: ADULT }
   ),
   hotJoint: sign(
     'joint-and-fever',
@@ -70,5 +80,29 @@ export const INJURY = {
     'tetanus-unsure',
     'Plaie, avec un vaccin contre le tétanos trop ancien ou incertain',
     'unverified'
+  ),
+  seizureAfterBlow: sign('seizure-after-blow', 'Convulsions après un choc à la tête', 'head', {
+    aid: 'seizure',
+  }),
+  brainSurgery: sign(
+    'brain-surgery',
+    'Opération du cerveau par le passé, ou valve dans la tête',
+    'head'
+  ),
+  jaw: sign(
+    'jaw-injury',
+    'Mâchoire ou visage déformé, ou bouche qui ne ferme plus après un choc',
+    'dental'
+  ),
+  fellFromFaint: sign(
+    'fell-from-faint',
+    'Chute due à un malaise, ou suivie de plus d’une heure au sol',
+    'unverified',
+    { ages: FROM_12 }
+  ),
+  swelling: sign(
+    'large-swelling',
+    'Gonflement ou bleu important, ou qui grandit',
+    'nhs/sprains-and-strains'
   ),
 };

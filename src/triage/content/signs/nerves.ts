@@ -40,6 +40,12 @@ export const NERVES = {
     'headache',
     { ages: ADULT }
   ),
+  spasms: sign(
+    'locked-jaw',
+    'Mâchoire bloquée, ou corps raidi par des spasmes douloureux',
+    'unverified',
+    { ages: FROM_1 }
+  ),
   saddle: sign(
     'saddle-numbness',
     'Perte de sensation entre les jambes ou autour de l’anus',
@@ -56,5 +62,29 @@ export const NERVES = {
     'growing-weakness',
     'Les deux jambes ou les deux bras perdent leur force ou leur sensibilité',
     'back'
+  ),
+  passedStroke: sign(
+    'one-side-passed',
+    'Un côté faible ou engourdi, ou parole troublée aujourd’hui, même si c’est passé',
+    'stroke',
+    { ages: FROM_1, aid: 'stroke' }
+  ),
+  drowsy: sign('drowsy', 'Somnolence anormale : les yeux se referment sans cesse', 'headache', {
+    aid: 'lie-down',
+  }),
+  heartFaint: sign(
+    'faint-and-heart',
+    'Évanouissement avec palpitations ou douleur dans la poitrine',
+    'faint',
+    { ages: FROM_6, aid: 'lie-down' }
+  ),
+  vertigoDeaf: sign('vertigo-deaf', 'Vertiges avec une baisse soudaine de l’audition', 'vertigo', {
+    ages: FROM_6,
+  }),
+  weakFoot: sign(
+    'weak-foot',
+    'Perte de force ou engourdissement durable d’un pied ou d’une main',
+    'unverified',
+    { ages: FROM_6 }
   ),
 };

@@ -1,9 +1,9 @@
-import { sign } from '../define';
+import { FROM_12, sign } from '../define';
 
 export const SKIN = {
   anaphylaxis: sign(
     'allergy-breathing',
-    'Après un aliment, un médicament ou une piqûre : gorge serrée, sifflement, malaise',
+    'Gorge serrée, sifflement ou malaise après un aliment, un remède ou une piqûre',
     'nhs/anaphylaxis',
     { aid: 'anaphylaxis' }
   ),
@@ -34,7 +34,7 @@ export const SKIN = {
   spreadingFever: sign(
     'redness-with-fever',
     'Zone rouge et chaude qui s’étend d’heure en heure, avec de la fièvre',
-    'nhs/cellulitis'
+    'unverified'
   ),
   infected: sign(
     'infected-skin',
@@ -69,4 +69,10 @@ export const SKIN = {
     { specialty: 'ophthalmology' }
   ),
   bruises: sign('unexplained-bruises', 'Bleus ou saignements répétés, sans raison', 'unverified'),
+  measles: sign('rash-cough-red-eyes', 'Éruption avec fièvre, toux et yeux rouges', 'nhs/measles', {
+    aid: 'contagious',
+  }),
+  diabeticFoot: sign('diabetic-foot', 'Plaie au pied avec un diabète', 'unverified', {
+    ages: FROM_12,
+  }),
 };

@@ -1,4 +1,4 @@
-import { type Complaint, FROM_6, sign } from '../define';
+import { type Complaint, FROM_6, sign, UNDER_12 } from '../define';
 import { CHEST } from './chest';
 import { GUT } from './digestive';
 import { GENERAL } from './general';
@@ -32,6 +32,8 @@ export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situation
     CHEST.racing,
     NERVES.fainted,
     NERVES.growingWeakness,
+    NERVES.spasms,
+    { ...SKIN.redEye, ages: FROM_6 },
     GENERAL.listless,
     GENERAL.inconsolable,
     GENERAL.refusesFeeds,
@@ -48,8 +50,10 @@ export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situation
     HARM.suicidal,
     HARM.psychosis,
     HARM.toxic,
+    { ...HARM.battery, ages: UNDER_12 },
     HARM.sexualAssault,
     INJURY.afterHeadBlow,
+    INJURY.blowOnThinner,
     INJURY.deformed,
     INJURY.deepWound,
     sign(
@@ -80,6 +84,10 @@ export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situation
     GUT.jaundice,
     GENERAL.thirst,
     SKIN.bruises,
+    URINARY.blood,
+    GENERAL.pallor,
+    GENERAL.weightLoss,
+    GENERAL.bedridden,
   ],
   situations: {
     pregnant: 3,

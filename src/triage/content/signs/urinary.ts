@@ -1,4 +1,4 @@
-import { FROM_1, FROM_6, sign } from '../define';
+import { FROM_1, FROM_6, FROM_12, sign } from '../define';
 
 export const URINARY = {
   retention: sign('cannot-urinate', 'Impossible d’uriner malgré l’envie', 'belly', {
@@ -25,4 +25,10 @@ export const URINARY = {
   ),
   blood: sign('urine-blood', 'Sang dans l’urine', 'uti'),
   sores: sign('genital-sores', 'Pus, cloques ou plaie sur les parties génitales', 'unverified'),
+  soakedPads: sign(
+    'soaked-pads',
+    'Saignement vaginal qui trempe une protection par heure',
+    'unverified',
+    { ages: FROM_12, specialty: 'maternity' }
+  ),
 };

@@ -2,7 +2,7 @@ import { ADULT, BABY, CHILD, FROM_1, FROM_6, FROM_12, only, sign, UNDER_6 } from
 
 /** The two yes/no questions that open every questionnaire. */
 export const OPENING_SIGNS = [
-  sign('unconscious', 'Personne inconsciente ou très difficile à réveiller', 'sepsis', {
+  sign('unconscious', 'Inconscience, ou réveil très difficile', 'sepsis', {
     aid: 'unconscious',
     question: [
       only(ADULT, 'La personne est-elle inconsciente ou très difficile à réveiller ?'),

@@ -1,0 +1,48 @@
+import { BABY, type Complaint, FROM_12, only, sign } from '../define';
+import { CHEST } from '../signs/chest';
+import { GENERAL } from '../signs/general';
+import { SKIN } from '../signs/skin';
+
+export const breathing: Complaint = {
+  code: 'breathing',
+  label: 'Peine à respirer, asthme',
+  synonyms:
+    'respire mal, respiration, essoufflé, essoufflement, souffle court, manque d’air, siffle, sifflement, étouffe, crise d’asthme, bronchiolite, BPCO, poumons, Ventolin',
+  call: [
+    CHEST.withBreathless,
+    CHEST.asthmaWorsening,
+    SKIN.anaphylaxis,
+    CHEST.stridor,
+    CHEST.drooling,
+    CHEST.clotLeg,
+  ],
+  emergency: [
+    CHEST.breathlessAtRest,
+    CHEST.laboured,
+    CHEST.relieverFails,
+    CHEST.abrupt,
+    sign('cannot-lie-flat', 'Manque d’air qui empêche de rester en position couchée', 'breath', {
+      ages: FROM_12,
+    }),
+    GENERAL.refusesFeeds,
+    CHEST.coughBlood,
+    CHEST.racing,
+    CHEST.clotRisk,
+    CHEST.afterChoking,
+  ],
+  alwaysConsult: 'Une gêne à respirer demande toujours un avis médical',
+  situations: { 'under-3-months': 2, pregnant: 2 },
+  advice: {
+    prepare: 'Notez les sprays ou traitements déjà pris, avec l’heure.',
+    onTheWay: 'Le buste doit rester droit. Suivez le plan de crise s’il y en a un.',
+    avoidUrgent: 'Ni effort, ni fumée, ni calmant ou sirop contre la toux.',
+    callIf: 'Le souffle manque de plus en plus, les lèvres bleuissent ou une somnolence apparaît.',
+    care: [
+      'Poursuivez le traitement prescrit et aérez la pièce.',
+      only(BABY, 'Rincez son nez au sérum physiologique avant les repas.'),
+    ],
+    avoid: 'Ni effort, ni fumée, ni sirop contre la toux.',
+    emergencyIf:
+      'Le souffle manque au repos, la respiration s’accélère ou le traitement n’agit plus.',
+  },
+};

@@ -1,0 +1,93 @@
+import { DRINK, RELIEF } from '../care';
+import {
+  ADULT,
+  CHILD,
+  type Complaint,
+  FROM_1,
+  FROM_6,
+  FROM_12,
+  only,
+  sign,
+  UNDER_12,
+} from '../define';
+import { CHEST } from '../signs/chest';
+import { GENERAL } from '../signs/general';
+import { NERVES } from '../signs/nerves';
+
+export const cough: Complaint = {
+  code: 'cough',
+  label: 'Toux, rhume, grippe',
+  synonyms:
+    'tousse, enrhumé, nez qui coule, nez bouché, refroidissement, bronchite, pneumonie, covid, crachats, glaires, faux croup, coqueluche',
+  call: [
+    CHEST.withBreathless,
+    CHEST.stridor,
+    CHEST.drooling,
+    CHEST.asthmaWorsening,
+    CHEST.clotLeg,
+    NERVES.stiffNeck,
+  ],
+  emergency: [
+    CHEST.breathlessAtRest,
+    CHEST.laboured,
+    CHEST.relieverFails,
+    CHEST.abrupt,
+    CHEST.coughBlood,
+    CHEST.afterChoking,
+    CHEST.clotRisk,
+    sign(
+      'lung-disease-flare',
+      'Maladie du cœur ou des poumons, avec un souffle bien pire que d’habitude',
+      'unverified',
+      { ages: ADULT }
+    ),
+    GENERAL.refusesFeeds,
+    GENERAL.listless,
+    { ...GENERAL.dry, ages: UNDER_12 },
+    GENERAL.tropics,
+    GENERAL.feverRash,
+    CHEST.youngWheeze,
+  ],
+  today: [
+    CHEST.shortOfBreath,
+    sign(
+      'hurts-to-breathe',
+      'Point douloureux d’un côté en respirant, ou crachats teintés de sang',
+      'nhs/pneumonia',
+      { ages: FROM_6 }
+    ),
+    CHEST.barking,
+    sign(
+      'coughing-fits',
+      'Quintes de toux qui font vomir ou perdre le souffle',
+      'nhs/whooping-cough'
+    ),
+    GENERAL.longFever,
+    GENERAL.bedridden,
+    GENERAL.drinksLess,
+    { ...GENERAL.earache, ages: CHILD },
+  ],
+  consultAfterDays: 21,
+  situations: { pregnant: 3, 'weak-immunity': 3, 'chronic-illness': 3, 'over-75': 4 },
+  advice: {
+    prepare: 'Notez depuis quand la toux dure et les températures mesurées.',
+    onTheWay: [
+      'Le buste doit rester droit.',
+      only(FROM_12, 'Prévoyez un masque pour la salle d’attente.'),
+    ],
+    avoidUrgent: 'Ni sirop contre la toux, ni calmant, ni fumée.',
+    callIf: 'Respirer devient très difficile ou les lèvres bleuissent.',
+    care: [
+      'Rincez le nez au sérum physiologique et aérez la chambre.',
+      DRINK,
+      only(FROM_1, 'Un peu de miel calme la toux.'),
+      RELIEF,
+    ],
+    avoid: [
+      'Ni fumée, ni antibiotique sans ordonnance.',
+      only(UNDER_12, 'Pas de sirop contre la toux, de décongestionnant ni d’huile essentielle.'),
+    ],
+    emergencyIf: 'La respiration devient rapide ou difficile, ou la toux ramène du sang.',
+    consultIf: 'Le souffle raccourcit, une fièvre s’installe ou la toux dépasse 3 semaines.',
+  },
+};

@@ -1,0 +1,92 @@
+import { DRINK, NO_NSAID } from '../care';
+import { ADULT, BABY, CHILD, type Complaint, FROM_1, FROM_6, only, sign } from '../define';
+import { CHEST } from '../signs/chest';
+import { GUT } from '../signs/digestive';
+import { GENERAL } from '../signs/general';
+import { HARM } from '../signs/harm';
+import { INJURY } from '../signs/injury';
+import { NERVES } from '../signs/nerves';
+import { URINARY } from '../signs/urinary';
+
+export const vomiting: Complaint = {
+  code: 'vomiting',
+  label: 'Vomissements, diarrhée',
+  synonyms:
+    'gastro, gastro-entérite, gastroentérite, vomit, vomi, vomir, nausée, mal au cœur, selles liquides, grippe intestinale, intoxication alimentaire, indigestion, tourista, déshydratation',
+  call: [
+    GUT.vomitBlood,
+    NERVES.stiffNeck,
+    NERVES.fontanelle,
+    NERVES.thunderclap,
+    CHEST.withSweat,
+    NERVES.collapse,
+  ],
+  emergency: [
+    GENERAL.dry,
+    GENERAL.listless,
+    GENERAL.refusesFeeds,
+    GUT.greenVomit,
+    GUT.projectile,
+    GUT.blackStool,
+    GUT.childBlood,
+    GUT.screamingFits,
+    sign(
+      'pale-after-diarrhoea',
+      'Grande pâleur, bleus ou urines rares après une diarrhée',
+      'unverified',
+      { ages: CHILD }
+    ),
+    GUT.rigid,
+    GUT.severePain,
+    GUT.movedRight,
+    { ...GUT.blocked, ages: ADULT },
+    GENERAL.diabeticVomiting,
+    GENERAL.ketotic,
+    INJURY.afterHeadBlow,
+    HARM.toxic,
+    GENERAL.tropics,
+    { ...URINARY.flankFever, ages: ADULT },
+  ],
+  today: [
+    GUT.keepsNothing,
+    GUT.adultBlood,
+    GENERAL.drinksLess,
+    sign('vomiting-two-days', 'Vomissements depuis plus de 2 jours', 'nhs/norovirus'),
+    sign(
+      'dark-urine',
+      'Urines rares et foncées, ou tête qui tourne à chaque lever',
+      'nhs/dehydration',
+      { ages: FROM_6 }
+    ),
+    sign(
+      'diarrhoea-after',
+      'Diarrhée après des antibiotiques, l’hôpital ou un voyage lointain',
+      'unverified'
+    ),
+    sign('many-stools', 'Plus de 5 selles liquides ou 2 vomissements en 24 heures', 'unverified', {
+      ages: BABY,
+    }),
+  ],
+  consultAfterDays: 7,
+  situations: { 'weak-immunity': 3, 'chronic-illness': 3, 'over-75': 3 },
+  advice: {
+    prepare: 'Notez le nombre de vomissements et de selles, et l’heure de la dernière urine.',
+    onTheWay: 'Prévoyez un sac et des habits de rechange.',
+    avoidUrgent: ['Pas de médicament contre la diarrhée ou les vomissements.', NO_NSAID],
+    callIf: 'Du sang est vomi, ou un malaise ou une somnolence survient.',
+    care: [
+      DRINK,
+      'Une solution de réhydratation, en pharmacie, compense les pertes. Lavez-vous souvent les mains.',
+    ],
+    avoid: [
+      only(BABY, 'Ne diluez pas le lait.'),
+      only(FROM_1, 'Ni sodas ni repas gras.'),
+      only(CHILD, 'Pas de médicament contre la diarrhée.'),
+      NO_NSAID,
+    ],
+    emergencyIf:
+      'Il n’y a plus d’urine pendant 12 heures, le ventre fait très mal ou l’abattement grandit.',
+    consultIf:
+      'Les boissons ne restent pas, du sang apparaît, ou les vomissements dépassent 2 jours ou la diarrhée 7 jours.',
+  },
+};
