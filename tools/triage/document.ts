@@ -1,0 +1,4 @@
+import { clinicianDocument } from './clinician-document';
+import { runCommand } from './command';
+
+runCommand(clinicianDocument);

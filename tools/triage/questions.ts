@@ -1,0 +1,4 @@
+import { blindForm } from './blind-form';
+import { runCommand } from './command';
+
+runCommand(blindForm);
