@@ -1,13 +1,7 @@
 import { type Level } from '@/models/assessment';
 import { adviceAt } from '@/triage/content/advice-by-level';
 import { COMPLAINTS } from '@/triage/content/complaints';
-import {
-  type Ages,
-  type Complaint,
-  type Pointers,
-  type Prose,
-  type Sign,
-} from '@/triage/content/define';
+import { type Complaint, type Pointers, type Sign } from '@/triage/content/define';
 import { FIRST_AID } from '@/triage/content/first-aid';
 import { DURATIONS, MEASURES } from '@/triage/content/measures';
 import { RULES } from '@/triage/content/rules';
@@ -16,8 +10,8 @@ import { OPENING_SIGNS, VERY_UNWELL, VITAL } from '@/triage/content/signs/vital'
 import { SITUATIONS, USUAL_SITUATIONS } from '@/triage/content/situations';
 import { type Source, SOURCES } from '@/triage/content/sources';
 import { CONTENT_VERSION } from '@/triage/content/version';
-import { AGE_LABELS } from '@/triage/summary';
 
+import { agesText, overlap, proseText } from './age-wording';
 import { DEPARTURES } from './departures';
 
 const INTRODUCTION = [
@@ -33,18 +27,10 @@ const POINTER_LABELS = {
   ophthalmology: 'Ophtalmologie',
 };
 
-const agesText = (ages?: Ages) => ages?.map((age) => AGE_LABELS[age]).join(' / ') ?? 'Tous';
 const sourceText = (source: Source) =>
   source.startsWith('nhs/')
     ? source.replace('nhs', 'nhs.uk/conditions')
     : SOURCES[source as keyof typeof SOURCES];
-
-function proseText(prose: Prose): string {
-  if (typeof prose === 'string') return prose;
-  return 'text' in prose
-    ? `_[${agesText(prose.ages)}\u00a0: ${prose.text}]_`
-    : prose.map(proseText).join(' ');
-}
 
 function pointersText({ aid, line, specialty }: Pointers): string {
   return [
@@ -78,8 +64,10 @@ function signTable(...groups: [Level, readonly Sign[]][]): string {
 function complaintSection(complaint: Complaint): string[] {
   const { alwaysConsult, consultAfterDays, advice } = complaint;
   const situationLevels = { ...USUAL_SITUATIONS, ...complaint.situations };
-  const situations = SITUATIONS.flatMap(({ id, text }) =>
-    situationLevels[id] ? [`${text} (${situationLevels[id]})`] : []
+  const situations = SITUATIONS.flatMap(({ id, text, ages }) =>
+    situationLevels[id] && id !== complaint.implies && overlap(ages, complaint.ages)
+      ? [`${text} (${situationLevels[id]})`]
+      : []
   );
   const levels: Level[] = advice.consultIf ? [1, 2, 3, 4] : [1, 2, 3];
   const facts = {
@@ -98,7 +86,10 @@ function complaintSection(complaint: Complaint): string[] {
     signTable([1, complaint.call], [2, complaint.emergency], [3, complaint.today ?? []]),
     table(
       ['Niveau', 'À faire', 'À éviter', 'Recours plus urgent si'],
-      levels.map((level) => [level, ...Object.values(adviceAt(level, advice)).map(proseText)])
+      levels.map((level) => [
+        level,
+        ...Object.values(adviceAt(level, advice)).map((prose) => proseText(prose, complaint.ages)),
+      ])
     ),
   ];
 }

@@ -22,7 +22,7 @@ export const FIRST_AID: Record<FirstAidId, [title: string, ...steps: Prose[]]> =
   ],
   choking: [
     'Aidez à respirer',
-    'Quelque chose bloque la gorge et la toux est impossible : donnez 5 tapes dans le dos.',
+    'Si un objet ou un aliment bloque la gorge et empêche de tousser, donnez 5 tapes dans le dos.',
     only(BABY, 'Tenez pour cela votre enfant à plat ventre sur votre bras, tête en bas.'),
     only(BABY, 'Sans effet, retournez-le et appuyez 5 fois sur le sternum. Alternez.'),
     only(FROM_1, 'Sans effet, comprimez 5 fois le haut du ventre, par derrière. Alternez.'),
@@ -38,7 +38,7 @@ export const FIRST_AID: Record<FirstAidId, [title: string, ...steps: Prose[]]> =
     'Réaction allergique grave',
     'S’il y a un stylo d’adrénaline, injectez-le dans le côté de la cuisse.',
     'Position allongée, jambes levées ; assise si la respiration est difficile.',
-    'Sans mieux après 5 minutes, utilisez le second stylo.',
+    'Après une injection, appelez toujours le 144. Sans mieux en 5 minutes, utilisez le second stylo.',
   ],
   seizure: [
     'Pendant les convulsions',

@@ -69,9 +69,14 @@ export const NERVES = {
     'stroke',
     { ages: FROM_1, aid: 'stroke' }
   ),
-  drowsy: sign('drowsy', 'Somnolence anormale : les yeux se referment sans cesse', 'headache', {
-    aid: 'lie-down',
-  }),
+  drowsy: sign(
+    'drowsy',
+    'Somnolence anormale : très peu de réaction, même quand on insiste',
+    'headache',
+    {
+      aid: 'lie-down',
+    }
+  ),
   heartFaint: sign(
     'faint-and-heart',
     'Évanouissement avec palpitations ou douleur dans la poitrine',
