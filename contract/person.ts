@@ -10,7 +10,8 @@ export type PhoneCountry = (typeof PHONE_COUNTRIES)[number];
 
 /** Reads a number as people type it. `country` applies only without an international prefix. */
 export function readPhone(typed: string, country?: PhoneCountry) {
-  const phone = parsePhoneNumberFromString(typed, country);
+  // libphonenumber-js rejects U+202F, which numbers pasted from French pages contain.
+  const phone = parsePhoneNumberFromString(typed.replace(/\s/g, ' '), country);
   return phone?.isValid() ? { e164: phone.number, spaced: phone.formatInternational() } : null;
 }
 
