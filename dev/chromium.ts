@@ -9,3 +9,7 @@ export function chromiumPath(): string {
   if (!path) throw new Error('Chromium is not on the PATH: install it, or set CHROMIUM_PATH.');
   return path;
 }
+
+export function getChromiumLaunchOptions() {
+  return { executablePath: chromiumPath(), args: ['--disable-gpu', '--disable-quic'] };
+}

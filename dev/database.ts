@@ -32,9 +32,22 @@ export async function queryOnce(url: string, text: string, values?: unknown[]) {
   }
 }
 
-export async function createDatabase(name: string): Promise<void> {
-  await queryOnce(
-    databaseUrl('postgres'),
-    `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`
+/** Wraps `cause` in a one-line error that gives the required DATABASE_URL. */
+export function createSetupError(cause: unknown): Error {
+  const { message, code } = cause as NodeJS.ErrnoException;
+  return new Error(
+    `Cannot use PostgreSQL (${message || code}): start it, and set DATABASE_URL to ` +
+      'postgres://ROLE:PASSWORD@localhost/balise_dev with a role that may create databases.'
   );
+}
+
+export async function createDatabase(name: string): Promise<void> {
+  try {
+    await queryOnce(
+      databaseUrl('postgres'),
+      `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`
+    );
+  } catch (error) {
+    throw createSetupError(error);
+  }
 }
