@@ -13,13 +13,17 @@ const PHONE_SOURCE_PACKAGES = [
 ];
 const ESM_ONLY_PACKAGES = ['fastify-type-provider-zod', 'osm-pbf-parser-node'];
 
-// A `.test.tsx` file runs as each phone platform; a `.test.ts` file runs in plain Node.
+// A `.test.tsx` file runs as each phone platform, an `.android.test.tsx` file as Android only, and a
+// `.test.ts` file in plain Node.
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.css$': '<rootDir>/test/support/screens/css-transformer.js',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!${PHONE_SOURCE_PACKAGES.join('|')})`,
     'node_modules/@react-native/babel-preset/',
@@ -41,7 +45,7 @@ module.exports = {
       moduleNameMapper: aliases,
       modulePathIgnorePatterns: generated,
     },
-    phone('ios'),
+    { ...phone('ios'), testPathIgnorePatterns: ['/node_modules/', '\\.android\\.test\\.tsx$'] },
     phone('android'),
   ],
 };

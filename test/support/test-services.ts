@@ -38,13 +38,21 @@ function createSwitch() {
   };
 }
 
-type Options = Partial<typeof PHONE> & { backend?: Partial<StandInSettings>; withPush?: boolean };
+interface Options extends Partial<typeof PHONE>, Partial<Pick<Services, 'Map'>> {
+  backend?: Partial<StandInSettings>;
+  withPush?: boolean;
+}
 
 /** Services in memory around the backend stand-in, and the handles that steer and inspect them. */
-export function createTestServices({ backend: settings, withPush = true, ...given }: Options = {}) {
+export function createTestServices({
+  backend: settings,
+  withPush = true,
+  Map = () => null,
+  ...phoneOverrides
+}: Options = {}) {
   const phone = {
     ...PHONE,
-    ...given,
+    ...phoneOverrides,
     prompts: [] as ('location' | 'notifications')[],
     calls: [] as string[],
     texts: [] as string[],
@@ -76,7 +84,7 @@ export function createTestServices({ backend: settings, withPush = true, ...give
     ...storages,
     backend,
     push: withPush ? push : undefined,
-    Map: () => null,
+    Map,
     network,
     lifecycle,
     random: { uuid: () => randomUUID(), secret: () => randomBytes(24).toString('base64') },
