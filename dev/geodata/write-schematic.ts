@@ -1,13 +1,15 @@
 import { metersBetween } from '@balise/contract/distance';
 
 import { WEEKDAYS } from '../../server/geodata/gtfs/calendar';
-import { gtfsTime } from '../../server/geodata/gtfs/write-feed';
+import { formatGtfsTime } from '../../server/geodata/gtfs/write-feed';
 import type { OsmElement } from '../../server/geodata/osm/read-osm';
 import { writeOsm } from '../../server/geodata/osm/write-osm';
 import { writeGtfs, writeSwisstopoCsv } from './file-formats';
 import { parsePoint, PLACES, placesNamed, section } from './schematic';
 
 const TRAM_METERS_PER_MINUTE = 330;
+// Stops lie beside the road, as in a real feed.
+const STOP_OFFSET_DEGREES = 0.0001;
 const SERVICE = { start_time: '05:00:00', end_time: '24:30:00', headway_secs: 600 };
 
 export function writeSchematicRoads(file: string): Promise<void> {
@@ -29,13 +31,13 @@ export function writeSchematicRoads(file: string): Promise<void> {
   return writeOsm(file, [...nodes, ...ways]);
 }
 
-function stopTimes(trip_id: string, stops: typeof PLACES) {
+function createStopTimes(trip_id: string, stops: typeof PLACES) {
   let minutes = 0;
   return stops.map((stop, stop_sequence) => {
     minutes += Math.ceil(
       metersBetween(stops[stop_sequence - 1] ?? stop, stop) / TRAM_METERS_PER_MINUTE
     );
-    const time = gtfsTime(minutes * 60);
+    const time = formatGtfsTime(minutes * 60);
     return { trip_id, arrival_time: time, departure_time: time, stop_id: stop.id, stop_sequence };
   });
 }
@@ -43,8 +45,8 @@ function stopTimes(trip_id: string, stops: typeof PLACES) {
 export function writeSchematicTimetable(file: string): Promise<void> {
   const lines = section('trams');
   const trips = lines.flatMap(({ name: line, value }) =>
-    [placesNamed(value), placesNamed(value).reverse()].map((stops, way) => ({
-      id: `${line}-${way}`,
+    [placesNamed(value), placesNamed(value).reverse()].map((stops, direction) => ({
+      id: `${line}-${direction}`,
       line,
       stops,
     }))
@@ -63,8 +65,8 @@ export function writeSchematicTimetable(file: string): Promise<void> {
     stops: PLACES.map(({ id, name, lat, lng }) => ({
       stop_id: id,
       stop_name: name,
-      stop_lat: lat,
-      stop_lon: lng,
+      stop_lat: lat + STOP_OFFSET_DEGREES,
+      stop_lon: lng + STOP_OFFSET_DEGREES,
     })),
     trips: trips.map(({ id, line, stops }) => ({
       route_id: line,
@@ -72,7 +74,7 @@ export function writeSchematicTimetable(file: string): Promise<void> {
       trip_id: id,
       trip_headsign: stops.at(-1)?.name,
     })),
-    stop_times: trips.flatMap(({ id, stops }) => stopTimes(id, stops)),
+    stop_times: trips.flatMap(({ id, stops }) => createStopTimes(id, stops)),
     frequencies: trips.map(({ id }) => ({ trip_id: id, ...SERVICE })),
   });
 }

@@ -45,7 +45,7 @@ function centreOf(rows: Rows): Point {
   return { lat, lng };
 }
 
-function streetOf(rows: Rows): Place {
+function getStreetName(rows: Rows): Place {
   const { house, ...names } = rows[0];
   const houses = rows.flatMap(({ house, lat, lng }) => (house ? { ...house, lat, lng } : []));
   return { ...names, ...centreOf(rows), size: rows.length, houses };
@@ -74,7 +74,7 @@ export function placesOf(rows: AddressRow[]): Place[] {
   );
   const area = (group: Rows) => areaOf(group, group[0].locality);
   return [
-    ...[...streets.values()].map(streetOf),
+    ...[...streets.values()].map(getStreetName),
     ...[...postcodes.values()].map(area),
     ...[...localities.values()].map(area).filter((place) => !place.postcode),
     ...communes.map(([, group]) => areaOf(group, group[0].commune)),

@@ -4,7 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Place } from './places';
 import { rankPlaces } from './ranking';
-import { lookupKeys, parseTypedAddress, type TypedAddress } from './typed-address';
+import { getLookupKeys, parseTypedAddress, type TypedAddress } from './typed-address';
 
 const MAX_CANDIDATES = 40;
 const NEIGHBOURING_NUMBERS = [-6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5, 6];
@@ -42,7 +42,7 @@ export async function searchAddresses(db: Database, text: string): Promise<Addre
   const close = await findPlaces(
     db,
     typed,
-    sql`id = ANY(ARRAY(SELECT place_id FROM address_keys WHERE key = ANY(${lookupKeys(typed)})))`
+    sql`id = ANY(ARRAY(SELECT place_id FROM address_keys WHERE key = ANY(${getLookupKeys(typed)})))`
   );
   let ranked = rankPlaces(typed, close);
 

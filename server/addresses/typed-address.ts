@@ -8,9 +8,8 @@ const MAX_NAME_WORDS = 4;
 
 // « 12 », « 12a », « 12 B », « 12 bis », « 31.1 », but not the « d » of « 4 d'Italie ».
 const NUMERAL = /(\d{1,5})(\.\d{1,2}\b|[ -]?(?:bis|ter|quater|[a-j])\b(?!['’])|[k-z]\b)?/g;
-// A country, a canton, « n° » and « à », none of which tells two addresses apart.
-const NOISE =
-  /\b(?:ch|f)[ -]*(?=\d{4})|\b(?:n[°ºo]|numero)\.? *(?=\d)|(?<!\bde)[ ,(]+(?:ge|vd|suisse|france)\)?(?=[ ,]*(?:suisse)? *$)/g;
+// The prefixes of « CH-1205 » and « n° 12 ».
+const NUMBER_PREFIX = /\b(?:ch|f)[ -]*(?=\d{4})|\b(?:n[°ºo]|numero)\.? *(?=\d)/g;
 
 export interface Numeral {
   number: number;
@@ -18,17 +17,18 @@ export interface Numeral {
 }
 
 export interface TypedAddress {
-  /** As typed, and with abbreviations spelt out. */
+  /** The words as typed, then with abbreviations expanded. */
   spellings: [string[], string[]];
+  /** The words without street types and particles. */
   core: string[];
-  /** House numbers, postcodes and the figures of a name such as « Rue du 31-Décembre ». */
+  /** House numbers, postcodes and the digits in a name such as « Rue du 31-Décembre ». */
   numerals: Numeral[];
 }
 
 export function parseTypedAddress(text: string): TypedAddress {
   const numerals: Numeral[] = [];
   const letters = foldText(text.normalize().replace(/ à /g, ' '))
-    .replace(NOISE, ' ')
+    .replace(NUMBER_PREFIX, ' ')
     .replace(NUMERAL, (_, digits: string, suffix = '') => {
       numerals.push({ number: Number(digits), suffix: suffix.replace(/[ -]/, '') });
       return ' ';
@@ -42,10 +42,15 @@ export function parseTypedAddress(text: string): TypedAddress {
   };
 }
 
-/** Any run of the words may be the name, the others being a locality or a mistyped « rue de ». */
-export function lookupKeys({ core, numerals }: TypedAddress): string[] {
-  const runs = core.flatMap((_, start) =>
-    core.slice(start, start + MAX_NAME_WORDS).map((_, last, run) => run.slice(0, last + 1).join(''))
-  );
-  return [...new Set([...runs.flatMap(slipKeys), ...numerals.map(({ number }) => String(number))])];
+/** Every n-gram of `core` is looked up, because other words may be a locality or a mistyped « rue ». */
+export function getLookupKeys({ core, numerals }: TypedAddress): string[] {
+  const keys = numerals.map(({ number }) => String(number));
+  for (const start of core.keys()) {
+    let ngram = '';
+    for (const word of core.slice(start, start + MAX_NAME_WORDS)) {
+      ngram += word;
+      keys.push(...slipKeys(ngram));
+    }
+  }
+  return [...new Set(keys)];
 }

@@ -1,3 +1,6 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
 import { pipeline, type Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
@@ -5,102 +8,100 @@ import { parse } from 'csv-parse';
 
 const HEADER_SEARCH_BYTES = 16_384;
 const MAX_ROW_CHARACTERS = 65_536;
-const PROGRESS_ROWS = 500_000;
+const ROWS_PER_PROGRESS_REPORT = 500_000;
 
+/** Receives progress messages. */
 export type Report = (message: string) => void;
 
 export interface TableFile {
   name: string;
-  bytes: number;
-  open(): Promise<Readable>;
+  byteCount: number;
+  createStream(): Promise<Readable>;
 }
 
-/** Gives a cell of the current row, or '' if the table lacks that column. */
+/** Returns a trimmed cell of the current row, or '' if the table has no such `column`. */
 export type Row = (column: string) => string;
 
-/** Finds the line that names `column`, below any title, and the delimiter that it uses. */
+export async function openTableFile(file: string): Promise<TableFile> {
+  const { size } = await stat(file);
+  return {
+    name: path.basename(file),
+    byteCount: size,
+    createStream: async () => createReadStream(file),
+  };
+}
+
+/** Finds the first line that names `column`, skipping any title lines, and its delimiter. */
 export async function findHeader(file: TableFile, column: string) {
-  let start = '';
-  for await (const chunk of await file.open()) {
-    start += chunk;
-    if (start.length >= HEADER_SEARCH_BYTES) break;
+  let prefix = '';
+  for await (const chunk of await file.createStream()) {
+    prefix += chunk;
+    if (prefix.length >= HEADER_SEARCH_BYTES) break;
   }
-  if (start.includes('\0'))
+  if (prefix.includes('\0')) {
     throw new Error(`${file.name} is not UTF-8 text. Save it as CSV UTF-8.`);
-  for (const [index, line] of start.split(/\r\n|\r|\n/).entries()) {
+  }
+  for (const [index, line] of prefix.split(/\r\n|\r|\n/).entries()) {
     const delimiter = /[;,\t|]/.exec(line)?.[0] ?? ',';
     const columns = line
       .split(delimiter)
       .map((name) => name.replaceAll('"', '').trim().toLowerCase());
-    if (columns.includes(column)) return { line: index + 1, delimiter, columns };
+    if (columns.includes(column)) return { lineNumber: index + 1, delimiter, columns };
   }
   return undefined;
 }
 
-/** Streams a CSV file's rows. Column names are given in lower case. An error names its line. */
+/**
+ * Streams a CSV file's rows to `onRow`. `requiredColumns` are in lower case. An error that `onRow`
+ * throws is prefixed with the file name and line number.
+ */
 export async function readTable(
   file: TableFile,
-  required: readonly [string, ...string[]],
-  report: Report,
-  onRow: (row: Row) => void
+  requiredColumns: readonly [string, ...string[]],
+  onRow: (row: Row) => void,
+  report?: Report
 ): Promise<void> {
-  const header = await findHeader(file, required[0]);
-  const missing = required.find((column) => !header?.columns.includes(column));
-  if (!header || missing) throw new Error(`${file.name} has no column ${missing}.`);
+  const header = await findHeader(file, requiredColumns[0]);
+  const missingColumn = requiredColumns.find((column) => !header?.columns.includes(column));
+  if (!header || missingColumn) throw new Error(`${file.name} has no column ${missingColumn}.`);
 
   const parser = parse({
     bom: true,
     delimiter: header.delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
-    from_line: header.line + 1,
+    from_line: header.lineNumber + 1,
     max_record_size: MAX_ROW_CHARACTERS,
     relax_column_count: true,
     relax_quotes: true,
   });
-  const positions = new Map(header.columns.map((column, index) => [column, index]));
-  const minCells = Math.max(...required.map((column) => header.columns.indexOf(column))) + 1;
+  const columnIndexes = new Map(header.columns.map((column, index) => [column, index]));
+  const minCellCount = header.columns.findLastIndex((name) => requiredColumns.includes(name)) + 1;
   let cells: string[] = [];
-  let rows = 0;
+  let rowCount = 0;
   const row: Row = (column) => {
-    const position = positions.get(column);
-    return position === undefined ? '' : (cells[position]?.trim() ?? '');
+    const index = columnIndexes.get(column);
+    return index === undefined ? '' : (cells[index]?.trim() ?? '');
   };
 
   parser.on('data', (record: string[]) => {
     if (parser.destroyed || record.every((cell) => !cell.trim())) return;
     cells = record;
     try {
-      if (cells.length < minCells || cells.findLastIndex(Boolean) >= header.columns.length) {
+      if (cells.length < minCellCount || cells.findLastIndex(Boolean) >= header.columns.length) {
         throw new Error(`${cells.length} cells where the header has ${header.columns.length}.`);
       }
       onRow(row);
     } catch (error) {
       parser.destroy(new Error(`line ${parser.info.lines}: ${(error as Error).message}`));
     }
-    if (++rows % PROGRESS_ROWS === 0) {
-      report(`${file.name}: ${Math.floor((100 * parser.info.bytes) / file.bytes)}%`);
+    rowCount += 1;
+    if (rowCount % ROWS_PER_PROGRESS_REPORT === 0) {
+      report?.(`${file.name}: ${Math.floor((100 * parser.info.bytes) / file.byteCount)}%`);
     }
   });
-  // A failure of the source destroys the parser, where it is awaited.
-  pipeline(await file.open(), parser, () => {});
+  // A source error destroys the parser, so `finished` reports it.
+  pipeline(await file.createStream(), parser, () => {});
   await finished(parser).catch((error: Error) => {
     throw new Error(`${file.name}, ${error.message}`);
   });
-}
-
-/** A cell that patients will read. */
-export function textCell(row: Row, column: string): string {
-  const text = row(column).replace(/\s+/g, ' ').normalize();
-  if (/[\uFFFD\p{Cc}]/u.test(text)) {
-    throw new Error(`${column} ${JSON.stringify(text)} is not UTF-8 text. Save it as CSV UTF-8.`);
-  }
-  return text;
-}
-
-/** Also takes a Swiss or French spreadsheet's `2'499'351.5` and `2 499 351,5`. */
-export function numberCell(row: Row, column: string): number {
-  const text = row(column);
-  const value = Number(text) || Number(text.replace(/['’\s]/g, '').replace(',', '.'));
-  if (!text || !Number.isFinite(value)) throw new Error(`${column} "${text}" is not a number.`);
-  return value;
 }

@@ -1,4 +1,4 @@
-// The entry of the child process that holds Valhalla. `engine-client.ts` starts it.
+// Entry point of the child process that runs Valhalla, forked by `engine-client.ts`.
 import type { Route } from '@balise/contract/travel';
 
 import { plan, type PlanRequest } from './plan';
@@ -12,19 +12,16 @@ export interface EngineJob {
 export type EngineMessage =
   'ready' | { id: number; routes?: (Route | null)[]; errorCode?: unknown };
 
-const send = (message: EngineMessage) => process.send?.(message);
+const sendMessage = (message: EngineMessage) => process.send?.(message);
 
-async function serve(buildDir = ''): Promise<void> {
-  const findPath = await openValhalla(buildDir);
-  process.on('message', ({ id, request }: EngineJob) =>
-    plan(findPath, request).then(
-      (routes) => send({ id, routes }),
-      // The code alone, since the engine's messages may quote a position.
-      (error) => send({ id, errorCode: error.code ?? error.name })
-    )
-  );
-  send('ready');
-}
+const findPath = openValhalla(process.argv[2] ?? '');
 
+process.on('message', ({ id, request }: EngineJob) =>
+  plan(findPath, request).then(
+    (routes) => sendMessage({ id, routes }),
+    // `error.message` is not sent, because Valhalla's messages can contain coordinates.
+    (error) => sendMessage({ id, errorCode: error.code ?? error.name })
+  )
+);
 process.on('disconnect', () => process.exit());
-void serve(process.argv[2]);
+sendMessage('ready');

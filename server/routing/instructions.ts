@@ -57,8 +57,8 @@ const ACTIONS_TOWARDS: Record<number, string> = {
   44: 'Changez de niveau',
 };
 
-/** « Rue de Carouge » as it stands in a sentence: « la rue de Carouge ». */
-function withArticle(name: string): string {
+/** Converts « Rue de Carouge » to « la rue de Carouge ». A name of unknown gender is quoted. */
+function addArticle(name: string): string {
   const folded = foldText(name);
   const text = name.replaceAll("'", '’');
   if (ROAD_NUMBER.test(name))
@@ -71,14 +71,14 @@ function withArticle(name: string): string {
   return `${FEMININE.test(folded) ? 'la' : 'le'} ${lowered}`;
 }
 
-export function streetOf(maneuver: Maneuver): string | undefined {
+export function getStreetName(maneuver: Maneuver): string | undefined {
   const names = maneuver.begin_street_names ?? maneuver.street_names ?? [];
   const name = names.find((candidate) => !ROAD_NUMBER.test(candidate)) ?? names[0];
-  return name && withArticle(name);
+  return name && addArticle(name);
 }
 
-// From the line itself: at a stop, the engine's bearing is that of the platform.
-function headingOf([start, ...rest]: Point[]): string {
+// Computed from the shape, because at a stop Valhalla returns the platform's bearing.
+function describeHeading([start, ...rest]: Point[]): string {
   const next =
     start && (rest.find((point) => metersBetween(start, point) > HEADING_METERS) ?? rest.at(-1));
   if (!next) return '';
@@ -87,20 +87,26 @@ function headingOf([start, ...rest]: Point[]): string {
   return ` vers ${HEADINGS.at(eighths)}`;
 }
 
-/** Written here because the engine's own French has no articles before street names. */
+export function describeDeparture(street: string | undefined, shape: Point[]): string {
+  return `Partez${describeHeading(shape)}${street ? ` par ${street}` : ''}.`;
+}
+
+/** Replaces Valhalla's French narrative, which omits the article before a street name. */
 export function describeManeuver(maneuver: Maneuver, shape: Point[]): string {
   const { type, roundabout_exit_count: exit, sign } = maneuver;
-  const street = streetOf(maneuver);
-  const along = (link: string) => (street ? ` ${link} ${street}` : '');
+  const street = getStreetName(maneuver);
+  const formatStreet = (preposition: string) => (street ? ` ${preposition} ${street}` : '');
   const signpost = sign?.exit_toward_elements?.[0]?.text;
-  const end = signpost ? `, direction ${signpost}.` : '.';
+  const ending = signpost ? `, direction ${signpost}.` : '.';
 
-  if (DEPARTURES.has(type)) return `Partez${headingOf(shape)}${along('par')}.`;
-  if (type === AFTER_LEAVING_STOP) return `Continuez${headingOf(shape)}${along('par')}.`;
+  if (DEPARTURES.has(type)) return describeDeparture(street, shape);
+  if (type === AFTER_LEAVING_STOP)
+    return `Continuez${describeHeading(shape)}${formatStreet('par')}.`;
   if (type === ROUNDABOUT) {
     if (!exit) return 'Entrez dans le giratoire.';
-    return `Au giratoire, prenez la ${exit}${exit === 1 ? 're' : 'e'}\u00a0sortie${end}`;
+    return `Au giratoire, prenez la ${exit}${exit === 1 ? 're' : 'e'}\u00a0sortie${ending}`;
   }
-  if (type in ACTIONS_TOWARDS) return `${ACTIONS_TOWARDS[type]}${along('pour rejoindre')}${end}`;
-  return `${ACTIONS[type] ?? (street ? 'Continuez' : 'Continuez tout droit')}${along('sur')}${end}`;
+  if (type in ACTIONS_TOWARDS)
+    return `${ACTIONS_TOWARDS[type]}${formatStreet('pour rejoindre')}${ending}`;
+  return `${ACTIONS[type] ?? (street ? 'Continuez' : 'Continuez tout droit')}${formatStreet('sur')}${ending}`;
 }

@@ -1,9 +1,9 @@
 import type { Point, Route, TravelMode } from '@balise/contract/travel';
 
 import { isInRegion } from '../geodata/region';
-import { toRoute, total } from './legs';
+import { buildRoute, sumLegs } from './legs';
 import { BY_CAR, carAllowanceMinutes, ON_FOOT, roadLegs } from './road-routes';
-import { transitLegs } from './transit-routes';
+import { findTransitLegs } from './transit-routes';
 import type { FindPath } from './valhalla';
 
 export interface PlanRequest {
@@ -20,14 +20,14 @@ async function planRoute(
 ): Promise<Route | null> {
   if (!isInRegion(from) || !isInRegion(to)) return null;
   const legs = await (mode === 'transit'
-    ? transitLegs(findPath, from, to, departAt)
+    ? findTransitLegs(findPath, from, to, departAt)
     : roadLegs(findPath, from, to, mode === 'car' ? BY_CAR : ON_FOOT));
   if (!legs) return null;
 
-  const route = toRoute(legs, from, to);
+  const route = buildRoute(legs, from, to);
   if (mode !== 'car') return route;
   const driving = legs.filter((leg) => !leg.isOffRoad);
-  const allowanceMinutes = carAllowanceMinutes(total(driving, 'seconds') / 60, departAt);
+  const allowanceMinutes = carAllowanceMinutes(sumLegs(driving, 'seconds') / 60, departAt);
   return { ...route, minutes: route.minutes + allowanceMinutes, allowanceMinutes };
 }
 

@@ -1,7 +1,13 @@
 import { genevaClock } from '@balise/contract/geneva-time';
 import type { Point } from '@balise/contract/travel';
 
-import { joinRoad, leaveRoad, type Leg, maneuverLegs, WALKING_KMH } from './legs';
+import {
+  createAccessLegs,
+  createEgressLegs,
+  createManeuverLegs,
+  type Leg,
+  WALKING_KMH,
+} from './legs';
 import type { FindPath } from './valhalla';
 
 const PARKING_MINUTES = 5;
@@ -21,9 +27,9 @@ export async function roadLegs(
   const path = await findPath(from, to, costing);
   if (!path) return null;
   return [
-    ...joinRoad(from, path),
-    ...maneuverLegs(path.maneuvers, path.shape),
-    ...leaveRoad(path, to),
+    ...createAccessLegs(from, path),
+    ...createManeuverLegs(path.maneuvers, path.shape),
+    ...createEgressLegs(path, to),
   ];
 }
 

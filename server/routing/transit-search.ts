@@ -1,26 +1,35 @@
+import { metersBetween } from '@balise/contract/distance';
 import { genevaClock, HOUR_MS, MINUTE_MS } from '@balise/contract/geneva-time';
 import type { Point } from '@balise/contract/travel';
 
-import { joinRoad, leaveRoad, type Leg, maneuverLegs, total, WALKING_KMH } from './legs';
+import {
+  createAccessLegs,
+  createEgressLegs,
+  createManeuverLegs,
+  type Leg,
+  sumLegs,
+  WALKING_KMH,
+} from './legs';
 import { nextInstant, type Ride, rideOf } from './rides';
 import type { FindPath } from './valhalla';
 
-const MIN_CHANGE_MS = 2 * MINUTE_MS;
-const LATE_EVENING_MS = 3 * HOUR_MS;
-const MAX_SEARCHES = 8;
+const MIN_TRANSFER_MS = 2 * MINUTE_MS;
+// A search that finds nothing this close to midnight is retried on the next service day.
+const NEXT_DAY_RETRY_WINDOW_MS = 3 * HOUR_MS;
+const MAX_SEARCH_COUNT = 8;
 
 export interface Journey {
   stages: { walk: Leg[]; ride: Ride }[];
   lastWalk: Leg[];
 }
 
-function transitOptions(departAt: number) {
+function createTransitOptions(departAt: number) {
   const { date, time } = genevaClock(departAt);
   return {
     costing: 'multimodal',
     costing_options: {
-      // A minute's walk weighs more than a minute's wait, and a minute's ride the same.
-      pedestrian: { walking_speed: WALKING_KMH, mode_factor: 1.5 },
+      pedestrian: { walking_speed: WALKING_KMH },
+      // 0.5 is neutral: the cost of a ride equals its duration, for every vehicle type.
       transit: { use_bus: 0.5, use_rail: 0.5, use_transfers: 1 },
     },
     date_time: { type: 1, value: `${date}T${time}` },
@@ -28,9 +37,9 @@ function transitOptions(departAt: number) {
 }
 
 /**
- * The engine allows no time for a change, and after midnight it still reads the timetable of the
- * day before. So its rides are kept up to the first that could not be caught, or that leaves on
- * another day, and the rest is searched again from that ride's stop.
+ * Valhalla has no minimum transfer time, and keeps the previous day's calendar after midnight. At
+ * the first ride that departs too early or after midnight, the search restarts from that ride's
+ * stop, and the earlier rides are kept.
  */
 export function searchTransit(
   findPath: FindPath,
@@ -40,37 +49,45 @@ export function searchTransit(
 ): Promise<Journey | null> {
   const stages: Journey['stages'] = [];
   let walk: Leg[] = [];
-  let searches = 0;
+  let searchCount = 0;
 
-  function readyToBoardAt(): number {
-    const walkMs = total(walk, 'seconds') * 1000;
+  function getEarliestBoardingTime(): number {
+    const walkMs = sumLegs(walk, 'seconds') * 1000;
     const alightedAt = stages.at(-1)?.ride.arrivesAt;
-    return alightedAt ? alightedAt + Math.max(walkMs, MIN_CHANGE_MS) : departAt + walkMs;
+    return alightedAt ? alightedAt + Math.max(walkMs, MIN_TRANSFER_MS) : departAt + walkMs;
   }
 
-  async function searchFrom(start: Point, earliest: number): Promise<Journey | null> {
-    if (++searches > MAX_SEARCHES) return null;
-    let clock = Math.ceil(earliest / MINUTE_MS) * MINUTE_MS;
-    const midnight = nextInstant('00:00', clock + MINUTE_MS);
-    const path = await findPath(start, to, transitOptions(clock));
-    if (!path) return midnight - clock < LATE_EVENING_MS ? searchFrom(start, midnight) : null;
+  async function searchFromPoint(start: Point, earliestTime: number): Promise<Journey | null> {
+    searchCount += 1;
+    if (searchCount > MAX_SEARCH_COUNT) return null;
+    let currentTime = Math.ceil(earliestTime / MINUTE_MS) * MINUTE_MS;
+    const midnight = nextInstant('00:00', currentTime + MINUTE_MS);
+    const path = await findPath(start, to, createTransitOptions(currentTime));
+    if (!path)
+      return midnight - currentTime < NEXT_DAY_RETRY_WINDOW_MS
+        ? searchFromPoint(start, midnight)
+        : null;
 
-    walk.push(...joinRoad(start, path));
+    const previousLegCount = walk.length;
+    walk.push(...createAccessLegs(start, path));
     for (const maneuver of path.maneuvers) {
-      const ride = rideOf(maneuver, clock);
+      const ride = rideOf(maneuver, currentTime);
       if (!ride) {
-        walk.push(...maneuverLegs([maneuver], path.shape));
+        walk.push(...createManeuverLegs([maneuver], path.shape));
         continue;
       }
-      const readyAt = readyToBoardAt();
-      if (ride.departsAt >= midnight) return searchFrom(ride.from, Math.max(readyAt, midnight));
-      if (ride.departsAt < readyAt) return searchFrom(ride.from, readyAt);
+      // A search restarted at this stop includes a walk to the street and back, which is dropped.
+      if (metersBetween(start, ride.from) < 1) walk.splice(previousLegCount);
+      const boardingTime = getEarliestBoardingTime();
+      if (ride.departsAt >= midnight)
+        return searchFromPoint(ride.from, Math.max(boardingTime, midnight));
+      if (ride.departsAt < boardingTime) return searchFromPoint(ride.from, boardingTime);
       stages.push({ walk, ride });
       walk = [];
-      clock = ride.arrivesAt;
+      currentTime = ride.arrivesAt;
     }
-    return { stages, lastWalk: [...walk, ...leaveRoad(path, to)] };
+    return { stages, lastWalk: [...walk, ...createEgressLegs(path, to)] };
   }
 
-  return searchFrom(from, departAt);
+  return searchFromPoint(from, departAt);
 }

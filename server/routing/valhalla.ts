@@ -1,5 +1,7 @@
+// Loads the native addon: outside the engine's child process, import only its types.
 import type { Point } from '@balise/contract/travel';
 import { decode } from '@googlemaps/polyline-codec';
+import { Actor } from '@valhallajs/valhallajs';
 
 import { valhallaConfig } from './valhalla-config';
 
@@ -7,7 +9,7 @@ const SHAPE_PRECISION = 6;
 // Too far apart, unconnected, no road nearby, no stop near the destination, and no path found.
 const NO_ROUTE_CODES = new Set([154, 170, 171, 440, 441, 442, 443]);
 
-export interface TransitStop {
+interface TransitStop {
   name: string;
   lat: number;
   lon: number;
@@ -17,9 +19,9 @@ export interface TransitStop {
 
 export interface Maneuver {
   type: number;
-  /** Seconds. */
+  /** In seconds. */
   time: number;
-  /** Kilometres. */
+  /** In kilometres. */
   length: number;
   begin_shape_index: number;
   end_shape_index: number;
@@ -36,14 +38,17 @@ export interface Path {
   shape: Point[];
 }
 
-/** Resolves to null if there is no route. `options` are those of Valhalla's route service. */
-export type FindPath = (from: Point, to: Point, options: object) => Promise<Path | null>;
+/** Options of Valhalla's `route` action. */
+interface RouteOptions {
+  costing: string;
+  costing_options?: object;
+  date_time?: object;
+}
 
-// Loaded on demand: the package has no build for Windows or Intel Macs.
-const loadValhalla = () => import('@valhallajs/valhallajs');
+/** Resolves to null if there is no route. */
+export type FindPath = (from: Point, to: Point, options: RouteOptions) => Promise<Path | null>;
 
-export async function openValhalla(buildDir: string): Promise<FindPath> {
-  const { Actor } = await loadValhalla();
+export function openValhalla(buildDir: string): FindPath {
   const actor = new Actor(valhallaConfig(buildDir));
   return async (from, to, options) => {
     try {

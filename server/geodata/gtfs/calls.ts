@@ -1,10 +1,13 @@
 import type { Point } from '@balise/contract/travel';
 
+import { assertNotEmpty, readDecimal, readInteger, readText } from '../cells';
 import { isInRegion } from '../region';
-import { numberCell, type Row, textCell } from '../table';
+import type { Row } from '../table';
 import type { Feed } from './feed';
 
-const NOT_AVAILABLE = '1';
+// Values of location_type, and of pickup_type and drop_off_type.
+const PLATFORM = 0;
+const NOT_AVAILABLE = 1;
 
 export interface Stop extends Point {
   id: number;
@@ -21,21 +24,27 @@ export interface Call {
   setsDown: boolean;
 }
 
-export function timeCell(row: Row, column: string): number {
+export function readTime(row: Row, column: string): number {
   const parts = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/.exec(row(column));
   if (!parts) throw new Error(`${column} "${row(column)}" is not a time such as 08:05:00.`);
   return Number(parts[1]) * 3600 + Number(parts[2]) * 60 + Number(parts[3] ?? 0);
 }
 
+/** In GTFS, an empty enum cell means 0. */
+function readEnum(row: Row, column: string): number {
+  return row(column) ? readInteger(row, column) : 0;
+}
+
 /** Every platform, as null if it is outside the region. Stations and entrances are left out. */
 async function readStops(feed: Feed) {
   const stops = new Map<string, Stop | null>();
-  await feed.read('stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], (row) => {
-    if (Number(row('location_type')) > 0) return;
-    const point = { lat: numberCell(row, 'stop_lat'), lng: numberCell(row, 'stop_lon') };
+  await feed.readTable('stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], (row) => {
+    if (readEnum(row, 'location_type') !== PLATFORM) return;
+    assertNotEmpty(row, 'stop_name');
+    const point = { lat: readDecimal(row, 'stop_lat'), lng: readDecimal(row, 'stop_lon') };
     stops.set(
       row('stop_id'),
-      isInRegion(point) ? { ...point, id: stops.size, name: textCell(row, 'stop_name') } : null
+      isInRegion(point) ? { ...point, id: stops.size, name: readText(row, 'stop_name') } : null
     );
   });
   return stops;
@@ -56,7 +65,7 @@ function usableCalls(calls: Call[]): Call[] {
 export async function readCalls(feed: Feed): Promise<Map<string, Call[]>> {
   const stops = await readStops(feed);
   const trips = new Map<string, Call[]>();
-  await feed.read(
+  await feed.readTable(
     'stop_times.txt',
     ['trip_id', 'stop_id', 'stop_sequence', 'arrival_time', 'departure_time'],
     (row) => {
@@ -68,11 +77,11 @@ export async function readCalls(feed: Feed): Promise<Map<string, Call[]>> {
       trips.set(row('trip_id'), calls);
       calls.push({
         stop,
-        sequence: numberCell(row, 'stop_sequence'),
-        arrival: timeCell(row, row('arrival_time') ? 'arrival_time' : 'departure_time'),
-        departure: timeCell(row, row('departure_time') ? 'departure_time' : 'arrival_time'),
-        picksUp: row('pickup_type') !== NOT_AVAILABLE,
-        setsDown: row('drop_off_type') !== NOT_AVAILABLE,
+        sequence: readInteger(row, 'stop_sequence'),
+        arrival: readTime(row, row('arrival_time') ? 'arrival_time' : 'departure_time'),
+        departure: readTime(row, row('departure_time') ? 'departure_time' : 'arrival_time'),
+        picksUp: readEnum(row, 'pickup_type') !== NOT_AVAILABLE,
+        setsDown: readEnum(row, 'drop_off_type') !== NOT_AVAILABLE,
       });
     }
   );

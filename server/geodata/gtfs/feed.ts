@@ -5,32 +5,41 @@ import { openPromise } from 'yauzl';
 import { readTable, type Report, type Row, type TableFile } from '../table';
 
 export interface Feed {
-  has(table: string): boolean;
-  read(table: string, required: [string, ...string[]], onRow: (row: Row) => void): Promise<void>;
+  hasTable(name: string): boolean;
+  readTable(
+    name: string,
+    requiredColumns: [string, ...string[]],
+    onRow: (row: Row) => void
+  ): Promise<void>;
 }
 
-/** Lends `use` the tables of a GTFS zip, which are streamed and never unpacked on disk. */
-export async function withFeed<T>(file: string, report: Report, use: (feed: Feed) => Promise<T>) {
+/** Keeps the GTFS zip `file` open while `callback` runs. Tables are streamed, not extracted. */
+export async function withFeed<T>(
+  file: string,
+  report: Report,
+  callback: (feed: Feed) => Promise<T>
+) {
   const zip = await openPromise(file, { autoClose: false }).catch((cause: Error) => {
-    throw new Error(`${path.basename(file)} is not a whole zip file: ${cause.message}`);
+    throw new Error(`${path.basename(file)} is not a valid zip file: ${cause.message}`);
   });
   try {
     const tables = new Map<string, TableFile>();
     for await (const entry of zip.eachEntry()) {
       const name = path.posix.basename(entry.fileName);
-      if (name.endsWith('.txt') && tables.has(name)) throw new Error(`${name} is there twice.`);
+      if (name.endsWith('.txt') && tables.has(name))
+        throw new Error(`${name} occurs twice in the archive.`);
       tables.set(name, {
         name,
-        bytes: entry.uncompressedSize,
-        open: () => zip.openReadStreamPromise(entry),
+        byteCount: entry.uncompressedSize,
+        createStream: () => zip.openReadStreamPromise(entry),
       });
     }
-    return await use({
-      has: (name) => tables.has(name),
-      async read(name, required, onRow) {
+    return await callback({
+      hasTable: (name) => tables.has(name),
+      async readTable(name, requiredColumns, onRow) {
         const table = tables.get(name);
         if (!table) throw new Error(`${name} is missing.`);
-        await readTable(table, required, report, onRow);
+        await readTable(table, requiredColumns, onRow, report);
       },
     });
   } catch (cause) {

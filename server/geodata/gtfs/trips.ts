@@ -1,5 +1,5 @@
-import { numberCell, textCell } from '../table';
-import { type Call, readCalls, timeCell } from './calls';
+import { assertNotEmpty, readInteger, readText } from '../cells';
+import { type Call, readCalls, readTime } from './calls';
 import type { Feed } from './feed';
 
 const MIN_HEADWAY_SECONDS = 60;
@@ -34,11 +34,11 @@ export interface Trip {
 
 async function readLines(feed: Feed) {
   const lines = new Map<string, Line>();
-  await feed.read('routes.txt', ['route_id', 'route_type'], (row) => {
-    const type = numberCell(row, 'route_type');
+  await feed.readTable('routes.txt', ['route_id', 'route_type'], (row) => {
+    const type = readInteger(row, 'route_type');
     lines.set(row('route_id'), {
       id: lines.size,
-      name: textCell(row, 'route_short_name') || textCell(row, 'route_long_name'),
+      name: readText(row, 'route_short_name') || readText(row, 'route_long_name'),
       type: type <= FUNICULAR ? type : (BASIC_TYPE_BY_HUNDRED[Math.floor(type / 100)] ?? BUS),
     });
   });
@@ -48,29 +48,30 @@ async function readLines(feed: Feed) {
 // The engine reads only a trip's first frequency, so every run is written out.
 async function readOffsets(feed: Feed, callsByTrip: Map<string, Call[]>) {
   const starts = new Map<string, number[]>();
-  if (!feed.has('frequencies.txt')) return starts;
-  await feed.read(
+  if (!feed.hasTable('frequencies.txt')) return starts;
+  await feed.readTable(
     'frequencies.txt',
     ['trip_id', 'start_time', 'end_time', 'headway_secs'],
     (row) => {
+      assertNotEmpty(row, 'trip_id');
       if (!callsByTrip.has(row('trip_id'))) return;
-      const headway = numberCell(row, 'headway_secs');
-      if (headway <= 0) throw new Error(`headway_secs "${headway}" is not above zero.`);
+      const headway = readInteger(row, 'headway_secs');
+      if (headway === 0) throw new Error('headway_secs is 0.');
       const step = headway * Math.ceil(MIN_HEADWAY_SECONDS / headway);
       const times = starts.get(row('trip_id')) ?? [];
       starts.set(row('trip_id'), times);
-      const end = timeCell(row, 'end_time');
-      for (let time = timeCell(row, 'start_time'); time < end; time += step) times.push(time);
+      const end = readTime(row, 'end_time');
+      for (let time = readTime(row, 'start_time'); time < end; time += step) times.push(time);
     }
   );
   if (starts.size === 0) return starts;
 
   // A run's start is its departure from the trip's first stop, which may be outside the region.
   const firstDepartures = new Map<string, number>();
-  await feed.read('stop_times.txt', ['trip_id'], (row) => {
+  await feed.readTable('stop_times.txt', ['trip_id'], (row) => {
     const id = row('trip_id');
     if (!starts.has(id) || !row('departure_time')) return;
-    const departure = timeCell(row, 'departure_time');
+    const departure = readTime(row, 'departure_time');
     firstDepartures.set(id, Math.min(departure, firstDepartures.get(id) ?? Infinity));
   });
   return new Map(
@@ -86,7 +87,7 @@ export async function readTrips(feed: Feed): Promise<Trip[]> {
   const callsByTrip = await readCalls(feed);
   const offsets = await readOffsets(feed, callsByTrip);
   const trips: Trip[] = [];
-  await feed.read('trips.txt', ['trip_id', 'route_id', 'service_id'], (row) => {
+  await feed.readTable('trips.txt', ['trip_id', 'route_id', 'service_id'], (row) => {
     const calls = callsByTrip.get(row('trip_id'));
     if (!calls) return;
     callsByTrip.delete(row('trip_id'));
@@ -95,7 +96,7 @@ export async function readTrips(feed: Feed): Promise<Trip[]> {
     trips.push({
       line,
       serviceId: row('service_id'),
-      headsign: textCell(row, 'trip_headsign') || (calls.at(-1)?.stop.name ?? ''),
+      headsign: readText(row, 'trip_headsign') || (calls.at(-1)?.stop.name ?? ''),
       calls,
       offsets: offsets.get(row('trip_id')) ?? [0],
     });

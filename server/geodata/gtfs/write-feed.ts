@@ -8,20 +8,23 @@ import { stringify } from 'csv-stringify';
 import { weekdayOf, WEEKDAYS } from './calendar';
 import type { Trip } from './trips';
 
-const compactDate = (date = '') => date.replaceAll('-', '');
+export const formatGtfsDate = (date = '') => date.replaceAll('-', '');
 
-export function gtfsTime(seconds: number): string {
+export function formatGtfsTime(seconds: number): string {
   return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
     .map((part) => String(Math.floor(part)).padStart(2, '0'))
     .join(':');
 }
 
-// The engine copies a service's exceptions for each of its calls, so the fewest are written.
-function describeService(service_id: string, dates: Set<string>, span: string[]) {
+// Valhalla rounds seconds up, so it would report a departure at 08:32:01 as 08:33.
+const formatFlooredTime = (seconds: number) => formatGtfsTime(seconds - (seconds % 60));
+
+// Valhalla copies a service's exceptions for each stop time, so their count is minimised.
+function createCalendarRows(service_id: string, dates: Set<string>, span: string[]) {
   const calendar: Record<string, string | number> = {
     service_id,
-    start_date: compactDate(span[0]),
-    end_date: compactDate(span.at(-1)),
+    start_date: formatGtfsDate(span[0]),
+    end_date: formatGtfsDate(span.at(-1)),
   };
   const exceptions = WEEKDAYS.flatMap((weekday) => {
     const days = span.filter((date) => weekdayOf(date) === weekday);
@@ -31,45 +34,49 @@ function describeService(service_id: string, dates: Set<string>, span: string[])
       .filter((date) => dates.has(date) !== usuallyRuns)
       .map((date) => ({
         service_id,
-        date: compactDate(date),
+        date: formatGtfsDate(date),
         exception_type: usuallyRuns ? 2 : 1,
       }));
   });
   return { calendar, exceptions };
 }
 
-/** Writes the plain subset of GTFS that the engine reads correctly. */
+/** Writes the subset of GTFS that Valhalla reads correctly. */
 export async function writeFeed(
-  folder: string,
+  outputDirectory: string,
   trips: Trip[],
   serviceDates: Map<string, Set<string>>,
   span: string[]
 ) {
-  await mkdir(folder, { recursive: true });
-  const write = (name: string, rows: Iterable<object>) =>
-    pipeline(rows, stringify({ header: true }), createWriteStream(path.join(folder, name)));
+  await mkdir(outputDirectory, { recursive: true });
+  const writeTable = (name: string, rows: Iterable<object>) =>
+    pipeline(
+      rows,
+      stringify({ header: true }),
+      createWriteStream(path.join(outputDirectory, name))
+    );
   const runs = trips.flatMap((trip) => trip.offsets.map((offset) => ({ ...trip, offset })));
   const lines = new Set(trips.map((trip) => trip.line));
   const stops = new Set(trips.flatMap((trip) => trip.calls.map((call) => call.stop)));
   const services = [...serviceDates]
     .filter(([, dates]) => dates.size > 0)
-    .map(([id, dates]) => describeService(id, dates, span));
+    .map(([id, dates]) => createCalendarRows(id, dates, span));
   const exceptions = services.flatMap((service) => service.exceptions);
 
-  function* stopTimes() {
+  function* generateStopTimes() {
     for (const [trip_id, { calls, offset }] of runs.entries()) {
       yield* calls.map((call, stop_sequence) => ({
         trip_id,
-        arrival_time: gtfsTime(call.arrival + offset),
-        departure_time: gtfsTime(call.departure + offset),
+        arrival_time: formatFlooredTime(call.arrival + offset),
+        departure_time: formatFlooredTime(call.departure + offset),
         stop_id: call.stop.id,
         stop_sequence,
       }));
     }
   }
 
-  // One agency for all, since the engine would avoid a change between two operators.
-  await write('agency.txt', [
+  // A single agency, because Valhalla penalises a transfer between two operators.
+  await writeTable('agency.txt', [
     {
       agency_id: 1,
       agency_name: 'region',
@@ -77,7 +84,7 @@ export async function writeFeed(
       agency_timezone: 'Europe/Zurich',
     },
   ]);
-  await write(
+  await writeTable(
     'routes.txt',
     [...lines].map(({ id, name, type }) => ({
       route_id: id,
@@ -87,7 +94,7 @@ export async function writeFeed(
       route_type: type,
     }))
   );
-  await write(
+  await writeTable(
     'stops.txt',
     [...stops].map(({ id, name, lat, lng }) => ({
       stop_id: id,
@@ -96,7 +103,7 @@ export async function writeFeed(
       stop_lon: lng,
     }))
   );
-  await write(
+  await writeTable(
     'trips.txt',
     runs.map(({ line, serviceId, headsign }, trip_id) => ({
       route_id: line.id,
@@ -105,10 +112,10 @@ export async function writeFeed(
       trip_headsign: headsign,
     }))
   );
-  await write('stop_times.txt', stopTimes());
-  await write(
+  await writeTable('stop_times.txt', generateStopTimes());
+  await writeTable(
     'calendar.txt',
     services.map((service) => service.calendar)
   );
-  if (exceptions.length > 0) await write('calendar_dates.txt', exceptions);
+  if (exceptions.length > 0) await writeTable('calendar_dates.txt', exceptions);
 }

@@ -54,6 +54,6 @@ export async function readOsm(file: string, onElement: OnElement): Promise<void>
   const isPbf = /\.pbf$/i.test(file);
   await (isPbf ? readPbf : readXml)(file, onElement).catch((cause: Error) => {
     const format = isPbf ? 'PBF' : 'XML';
-    throw new Error(`${file} is not a whole OpenStreetMap ${format} file: ${cause.message}`);
+    throw new Error(`${file} is not a valid OpenStreetMap ${format} file: ${cause.message}`);
   });
 }
