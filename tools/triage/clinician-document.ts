@@ -17,7 +17,7 @@ import { DEPARTURES } from './departures';
 const INTRODUCTION = [
   '**Ce contenu a été rédigé par un modèle de langage à partir d’extraits de recommandations. Aucun clinicien ne l’a validé.** Une source atteste un signe, pas son niveau, qui est parfois plus prudent que le sien. « Non vérifié » marque un signe écrit sans source.',
   'Niveaux : 1, appeler le 144 ; 2, aller aux urgences ; 3, consulter aujourd’hui ; 4, se soigner chez soi.',
-  'Un signe de niveau 1 ou 2 fixe le niveau, et seul le niveau 1 interrompt le questionnaire. Sinon, les points s’additionnent : 4 une seule fois pour les signes de niveau 3 ; 4 pour une douleur de 7 ou plus ; 2 dès 39 °C, 4 dès 40 °C ; et le poids de la durée. Dès 8 points, le niveau est 2 ; de 4 à 7, il est 3 ; en dessous, 4. Les règles de niveau 3 sur la durée et la fièvre ne comptent que si le résultat serait sinon 4.',
+  'Un signe de niveau 1 ou 2 fixe le niveau, et seul le niveau 1 interrompt le questionnaire. Sinon, les points s’additionnent : 4 une seule fois pour les signes de niveau 3 ; 4 pour une douleur de 7 ou plus ; 2 dès 39 °C, 4 dès 40 °C ; et le poids de la durée. Dès 8 points, le niveau est 2 ; de 4 à 7, il est 3 ; en dessous, 4. Les règles de niveau 3 sur la douleur, la durée et la fièvre ne comptent que si le résultat serait sinon 4.',
 ];
 const POINTER_LABELS = {
   poison: '145',
@@ -62,7 +62,7 @@ function signTable(...groups: [Level, readonly Sign[]][]): string {
 }
 
 function complaintSection(complaint: Complaint): string[] {
-  const { alwaysConsult, consultAfterDays, advice } = complaint;
+  const { alwaysConsult, consultAfterDays, consultFromPain, consultFromFeverC, advice } = complaint;
   const situationLevels = { ...USUAL_SITUATIONS, ...complaint.situations };
   const situations = SITUATIONS.flatMap(({ id, text, ages }) =>
     situationLevels[id] && id !== complaint.implies && overlap(ages, complaint.ages)
@@ -77,6 +77,8 @@ function complaintSection(complaint: Complaint): string[] {
     'Situations, avec le niveau que chacune donne seule': situations.join(' ; '),
     'Au moins niveau 3': alwaysConsult && proseText(alwaysConsult),
     'Niveau 3 au-delà de': consultAfterDays && `${consultAfterDays} jours`,
+    'Niveau 3 dès une douleur de': consultFromPain && `${consultFromPain} sur 10`,
+    'Niveau 3 dès une fièvre de': consultFromFeverC && `${consultFromFeverC}\u00a0°C`,
   };
   return [
     `### ${complaint.label}`,

@@ -26,9 +26,10 @@ describe('scoring', () => {
     [2, 'adult', { pain: 7, yes: ['hurts-to-breathe'] }],
     [4, 'adult', { duration: 'weeks' }],
     [3, 'adult', { duration: 'longer' }],
-    [3, 'adult', { fever: 39, duration: 'week' }],
-    [4, 'adult', { yes: ['over-75'] }],
-    [3, 'adult', { yes: ['over-75'], fever: 38 }],
+    [3, 'adult', { fever: 38, duration: 'week' }],
+    [3, '1-5', { fever: 'hot', duration: 'week' }],
+    [4, 'adult', { yes: ['over-65'] }],
+    [3, 'adult', { yes: ['over-65'], fever: 38 }],
     [2, 'adult', { yes: ['weak-immunity'], fever: 38 }],
     [2, '12-15', { yes: ['pregnant'], fever: 'hot' }],
     [4, 'adult', { fever: 35.5 }],
@@ -54,7 +55,8 @@ describe('scoring', () => {
 
   it('gives as reasons only the answers that decided', () => {
     expect(
-      assess('belly-pain', 'adult', { yes: ['over-75', 'moved-lower-right'], pain: 7 }).reasons
+      assess('belly-pain', 'adult', { yes: ['blood-thinner', 'moved-lower-right'], pain: 7 })
+        .reasons
     ).toEqual(['La douleur s’est déplacée en bas à droite']);
   });
 });

@@ -48,7 +48,14 @@ export const FIRST_AID_IDS = [
 export type FirstAidId = (typeof FIRST_AID_IDS)[number];
 
 export type SituationId =
-  'under-3-months' | 'pregnant' | 'weak-immunity' | 'blood-thinner' | 'chronic-illness' | 'over-75';
+  | 'sent-by-doctor'
+  | 'under-3-months'
+  | 'pregnant'
+  | 'weak-immunity'
+  | 'blood-thinner'
+  | 'chronic-illness'
+  | 'over-65'
+  | 'over-75';
 
 /** What a sign or a complaint brings to the result beside its level. */
 export interface Pointers {
@@ -111,6 +118,10 @@ export interface Complaint extends Pointers {
   alwaysConsult?: Prose;
   /** Lasting longer than this is a "consult today" sign. */
   consultAfterDays?: 2 | 7 | 21;
+  /** A pain score at or above this threshold, for 6 hours or more, is a "consult today" sign. */
+  consultFromPain?: number;
+  /** A temperature at or above this threshold is a "consult today" sign. */
+  consultFromFeverC?: 38 | 39;
   /** The level that a situation gives on its own; at 4 it counts only with a fever. */
   situations?: Partial<Record<SituationId, 2 | 3 | 4>>;
   /** A situation that goes without asking. */

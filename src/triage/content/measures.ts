@@ -29,13 +29,10 @@ export const MEASURES = [
       only(CHILD, 'Quelle est la douleur de votre enfant en ce moment ?'),
     ],
     hint: [
-      only(
-        FROM_6,
-        '0 : aucune. 3 : légère. 5 : gênante. 7 : empêche toute activité. 10 : insupportable.'
-      ),
+      only(FROM_6, 'Dès 7, elle empêche toute activité.'),
       only(
         UNDER_6,
-        'Estimez-la. 0 : calme. 3 : grimace. 5 : pleure, mais se console. 7 : ne joue plus et ne dort plus. 10 : hurle sans arrêt.'
+        'Estimez-la. 3 : grimace. 5 : pleure, mais se console. 7 : ne joue plus et ne dort plus. 10 : hurle sans arrêt.'
       ),
     ],
   },

@@ -30,6 +30,11 @@ export const feverFrom = ({ feverC }: Facts, limit: number) =>
 const colderThan = ({ feverC }: Facts, limit: number) => feverC !== undefined && feverC < limit;
 const feverish = (facts: Facts) => facts.feelsHot || feverFrom(facts, 38);
 
+function reachesComplaintFeverThreshold(facts: Facts): boolean {
+  const threshold = facts.complaint.consultFromFeverC ?? Infinity;
+  return threshold === 38 ? feverish(facts) : feverFrom(facts, threshold);
+}
+
 export const painReason = ({ pain }: Facts) => `Douleur forte, à ${pain} sur 10`;
 
 export function feverReason({ feverC }: Facts): string {
@@ -90,17 +95,35 @@ export const RULES: readonly Rule[] = [
   },
   {
     level: 3,
-    description: 'Plus de 75 ans ou maladie chronique : 38 °C ou plus, ou corps chaud',
+    description:
+      'Âge (65 ou 75 ans selon le motif) ou maladie chronique : 38 °C ou plus, ou corps chaud',
     source: 'nhs/flu',
-    applies: (facts) => (facts.has('over-75') || facts.has('chronic-illness')) && feverish(facts),
+    applies: (facts) =>
+      (facts.has('over-65') || facts.has('over-75') || facts.has('chronic-illness')) &&
+      feverish(facts),
     reason: () => 'Fièvre chez une personne âgée ou atteinte d’une maladie chronique',
   },
   {
     level: 3,
-    description: '39 °C ou plus, après 3 jours de maladie ou plus',
+    description: '38 °C ou plus, ou corps chaud, après 3 jours de maladie ou plus',
+    source: 'nhs/common-cold',
+    applies: (facts) => feverish(facts) && facts.duration.fromHours >= 72,
+    reason: () => 'Fièvre présente après 3 jours de maladie',
+  },
+  {
+    level: 3,
+    description: 'Fièvre dès le seuil propre au motif ; un corps chaud compte pour 38 °C',
     source: 'unverified',
-    applies: (facts) => feverFrom(facts, 39) && facts.duration.fromHours >= 72,
-    reason: () => 'Fièvre encore forte après 3 jours de maladie',
+    applies: reachesComplaintFeverThreshold,
+    reason: () => 'Fièvre qui s’ajoute à ce problème',
+  },
+  {
+    level: 3,
+    description: 'Douleur dès le seuil propre au motif, depuis 6 heures ou plus',
+    source: 'unverified',
+    applies: ({ complaint, pain, duration }) =>
+      pain >= (complaint.consultFromPain ?? Infinity) && duration.fromHours >= 6,
+    reason: ({ pain }) => `Douleur à ${pain} sur 10 qui ne passe pas`,
   },
   {
     level: 3,

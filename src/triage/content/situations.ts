@@ -9,11 +9,12 @@ import {
   type SituationId,
 } from './define';
 
-/** Asked whatever the complaint, since each changes what a fever or another sign means. */
+/** Asked for every complaint: each sets a level or changes what a fever or another sign means. */
 export const USUAL_SITUATIONS: Complaint['situations'] = {
   'under-3-months': 3,
   pregnant: 4,
   'weak-immunity': 4,
+  'sent-by-doctor': 2,
 };
 
 const ask = (adult: string, parent: string) => [only(ADULT, adult), only(CHILD, parent)];
@@ -38,12 +39,12 @@ export const SITUATIONS: readonly (Sign & { id: SituationId })[] = [
   },
   {
     id: 'weak-immunity',
-    text: 'Défenses affaiblies : chimiothérapie, greffe, rate enlevée, drépanocytose…',
+    text: 'Immunité faible : chimio, greffe, immunosuppresseur, rate ôtée, drépanocytose…',
     question: ask(
       'Vos défenses immunitaires sont-elles affaiblies ?',
       'Les défenses immunitaires de votre enfant sont-elles affaiblies ?'
     ),
-    hint: 'Chimiothérapie, greffe, traitement immunosuppresseur, rate enlevée, drépanocytose.',
+    hint: 'Chimiothérapie, greffe, immunosuppresseur ou cortisone en comprimés au long cours, rate enlevée, drépanocytose.',
     source: 'chemo',
   },
   {
@@ -57,12 +58,20 @@ export const SITUATIONS: readonly (Sign & { id: SituationId })[] = [
   },
   {
     id: 'chronic-illness',
-    text: 'Diabète, ou maladie sérieuse du cœur, des poumons ou des reins',
+    text: 'Diabète, cancer, ou maladie sérieuse du cœur, des poumons, du foie ou des reins',
     question: ask(
-      'Avez-vous un diabète, ou une maladie sérieuse du cœur, des poumons ou des reins ?',
-      'Votre enfant a-t-il un diabète, ou une maladie du cœur, des poumons ou des reins ?'
+      'Avez-vous une maladie chronique sérieuse ?',
+      'Votre enfant a-t-il une maladie chronique sérieuse ?'
     ),
+    hint: 'Diabète, cancer, ou maladie du cœur, des poumons, du foie ou des reins.',
     source: 'nhs/flu',
+  },
+  {
+    id: 'over-65',
+    text: 'Âge de 65 ans ou plus',
+    question: 'Avez-vous 65 ans ou plus ?',
+    source: 'nhs/flu',
+    ages: ADULT,
   },
   {
     id: 'over-75',
@@ -70,5 +79,14 @@ export const SITUATIONS: readonly (Sign & { id: SituationId })[] = [
     question: 'Avez-vous plus de 75 ans ?',
     source: 'unverified',
     ages: ADULT,
+  },
+  {
+    id: 'sent-by-doctor',
+    text: 'Un médecin ou un laboratoire a dit d’aller à l’hôpital',
+    question: ask(
+      'Un médecin ou un laboratoire vous a-t-il dit d’aller à l’hôpital ?',
+      'Un médecin ou un laboratoire a-t-il dit d’amener votre enfant à l’hôpital ?'
+    ),
+    source: 'unverified',
   },
 ];

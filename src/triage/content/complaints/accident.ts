@@ -1,5 +1,5 @@
 import { COLD_PACK, NO_FOOD, NO_NSAID, RELIEF } from '../care';
-import { BABY, type Complaint, FROM_1, only, sign } from '../define';
+import { BABY, type Complaint, FROM_1, only, sign, UNDER_12 } from '../define';
 import { CHEST } from '../signs/chest';
 import { HARM } from '../signs/harm';
 import { INJURY } from '../signs/injury';
@@ -14,6 +14,7 @@ export const accident: Complaint = {
     INJURY.highEnergy,
     INJURY.spine,
     INJURY.skull,
+    INJURY.skullLeak,
     INJURY.stab,
     INJURY.severed,
     INJURY.hip,
@@ -25,6 +26,7 @@ export const accident: Complaint = {
     CHEST.withBreathless,
     NERVES.collapse,
     NERVES.drowsy,
+    HARM.smoke,
   ],
   emergency: [
     INJURY.knockedOut,
@@ -40,6 +42,7 @@ export const accident: Complaint = {
     INJURY.fellFromFaint,
     HARM.sexualAssault,
     HARM.inflicted,
+    { ...INJURY.behaviourChange, ages: UNDER_12 },
   ],
   today: [
     INJURY.hardToUse,

@@ -8,13 +8,17 @@ export const allergy: Complaint = {
   label: 'Allergie',
   synonyms:
     'réaction allergique, allergique, urticaire, rhume des foins, pollen, éternuements, yeux qui piquent, visage gonflé, œdème, anaphylaxie, cacahuète, EpiPen',
-  call: [VITAL.swelling, SKIN.anaphylaxis, SKIN.adrenaline],
+  call: [VITAL.swelling, SKIN.anaphylaxis, SKIN.adrenaline, CHEST.drooling],
   emergency: [
     SKIN.hivesVomiting,
     SKIN.knownAllergen,
+    SKIN.generalisedReaction,
     CHEST.breathlessAtRest,
     CHEST.laboured,
     SKIN.peeling,
+    CHEST.youngWheeze,
+    CHEST.relieverFails,
+    SKIN.eyelids,
   ],
   today: [
     SKIN.hives,

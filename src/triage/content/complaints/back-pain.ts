@@ -39,6 +39,11 @@ export const backPain: Complaint = {
       { ages: FROM_12 }
     ),
     GUT.severePain,
+    sign(
+      'back-after-fall',
+      'Forte douleur sur la colonne depuis une chute ou un coup',
+      'unverified'
+    ),
   ],
   today: [
     NERVES.weakFoot,
@@ -51,6 +56,7 @@ export const backPain: Complaint = {
       'unverified'
     ),
     GENERAL.weightLoss,
+    URINARY.flankToGroin,
     URINARY.burning,
     SKIN.shingles,
     sign('back-six-weeks', 'Aucune amélioration après 6 semaines', 'unverified'),

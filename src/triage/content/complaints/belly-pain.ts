@@ -1,9 +1,10 @@
 import { DRINK, NO_FOOD, NO_NSAID, RELIEF } from '../care';
-import { type Complaint, FROM_1, FROM_6, only, sign } from '../define';
+import { type Complaint, FROM_1, only, sign, UNDER_12 } from '../define';
 import { CHEST } from '../signs/chest';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
-import { ECTOPIC } from '../signs/maternal';
+import { HARM } from '../signs/harm';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { NERVES } from '../signs/nerves';
 import { URINARY } from '../signs/urinary';
 
@@ -15,48 +16,60 @@ export const bellyPain: Complaint = {
   call: [
     GUT.vomitBlood,
     NERVES.collapse,
+    NERVES.bleedingFaint,
     CHEST.withSweat,
     CHEST.withBreathless,
-    ECTOPIC.collapse,
+    EARLY_PREGNANCY.collapse,
     GUT.aneurysm,
   ],
   emergency: [
     GUT.rigid,
     GUT.movedRight,
+    GUT.lowerRight,
     GUT.severePain,
     GUT.blackStool,
     GUT.childBlood,
+    GUT.adultBlood,
     GUT.screamingFits,
     URINARY.testicle,
-    ECTOPIC.pain,
-    sign(
-      'one-side-and-fever',
-      'Douleur fixe d’un côté du ventre, avec fièvre ou jaunisse',
-      'unverified',
-      { ages: FROM_6 }
-    ),
+    EARLY_PREGNANCY.pain,
+    EARLY_PREGNANCY.afterLoss,
+    GUT.localisedWithFever,
     GUT.blocked,
     GUT.greenVomit,
     GUT.groinLump,
     URINARY.retention,
     URINARY.colic,
     GENERAL.diabeticVomiting,
+    GENERAL.ketotic,
+    { ...HARM.battery, ages: UNDER_12 },
+    GUT.afterSurgery,
     sign('belly-after-blow', 'La douleur a commencé après un coup ou un accident', 'belly'),
   ],
   today: [
     sign(
       'belly-growing',
-      'Douleur qui augmente, réveille la nuit ou revient après chaque repas',
+      'Douleur de plus en plus forte, qui réveille la nuit ou suit chaque repas',
       'belly'
     ),
+    sign(
+      'belly-constant',
+      'Douleur sans répit depuis plus de 2 heures, ou toujours du même côté',
+      'nhs/appendicitis',
+      { ages: FROM_1 }
+    ),
+    URINARY.flankToGroin,
     URINARY.burning,
     GUT.jaundice,
-    GUT.adultBlood,
+    GUT.constipation,
     GUT.keepsNothing,
     GENERAL.drinksLess,
+    { ...GENERAL.weightLoss, ages: FROM_1 },
   ],
   consultAfterDays: 7,
-  situations: { pregnant: 3, 'weak-immunity': 3, 'blood-thinner': 3, 'over-75': 3 },
+  consultFromPain: 5,
+  consultFromFeverC: 38,
+  situations: { pregnant: 3, 'weak-immunity': 3, 'blood-thinner': 3, 'over-75': 2 },
   advice: {
     prepare: 'Notez l’heure du dernier repas et du début de la douleur.',
     onTheWay: 'Les jambes repliées soulagent souvent le ventre.',

@@ -1,6 +1,7 @@
 import { COLD_PACK } from '../care';
 import { type Complaint, sign } from '../define';
 import { GENERAL } from '../signs/general';
+import { NERVES } from '../signs/nerves';
 import { SKIN } from '../signs/skin';
 
 export const bite: Complaint = {
@@ -18,6 +19,11 @@ export const bite: Complaint = {
     SKIN.hivesVomiting,
     SKIN.knownAllergen,
     sign(
+      'reaction-far-from-sting',
+      'Plaques ou gonflement loin de la piqûre, dans les 2 heures',
+      'unverified'
+    ),
+    sign(
       'rabies-risk',
       'Contact avec une chauve-souris, ou morsure ou griffure à l’étranger',
       'nhs/rabies',
@@ -25,10 +31,12 @@ export const bite: Complaint = {
     ),
     sign('deep-bite', 'Morsure profonde, ou au visage', 'unverified', { aid: 'bite' }),
     sign('many-stings', 'Plus de dix piqûres de guêpes, d’abeilles ou de frelons', 'unverified'),
+    SKIN.infectedHand,
     SKIN.spreadingFever,
     SKIN.necrosis,
     GENERAL.feverRash,
     GENERAL.tropics,
+    NERVES.spasms,
   ],
   today: [
     sign(
@@ -41,6 +49,7 @@ export const bite: Complaint = {
     SKIN.tick,
     SKIN.hives,
   ],
+  consultFromFeverC: 38,
   situations: { 'weak-immunity': 3 },
   advice: {
     prepare: 'Notez l’heure et l’aspect de l’animal, sans chercher à l’attraper.',

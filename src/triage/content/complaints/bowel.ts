@@ -10,7 +10,7 @@ export const bowel: Complaint = {
   label: 'Constipation, sang dans les selles',
   synonyms:
     'constipé, selles dures, selles noires, caca, hémorroïdes, anus, rectum, fissure, transit, vers',
-  call: [GUT.vomitBlood, NERVES.collapse],
+  call: [GUT.vomitBlood, NERVES.collapse, NERVES.bleedingFaint],
   emergency: [
     GUT.blackStool,
     { ...GUT.childBlood, ages: CHILD_FROM_1 },
@@ -23,19 +23,18 @@ export const bowel: Complaint = {
     GUT.groinLump,
     URINARY.retention,
     NERVES.saddle,
+    GUT.afterSurgery,
   ],
   today: [
     GUT.adultBlood,
     sign('anal-lump', 'Boule très douloureuse ou pus près de l’anus', 'unverified'),
     sign('repeated-anal-blood', 'Traces de sang qui reviennent à chaque selle', 'unverified'),
-    sign(
-      'no-stool-for-a-week',
-      'Aucune selle depuis une semaine, ou constipation avec vomissements',
-      'unverified'
-    ),
+    GUT.constipation,
     GENERAL.weightLoss,
     GENERAL.drinksLess,
   ],
+  consultAfterDays: 21,
+  consultFromFeverC: 38,
   situations: { 'blood-thinner': 3, 'over-75': 3 },
   advice: {
     prepare: 'Notez la date et l’aspect des dernières selles.',

@@ -1,6 +1,7 @@
-import { BABY, type Complaint, FROM_12, only, sign } from '../define';
+import { BABY, type Complaint, FROM_1, FROM_12, only, sign } from '../define';
 import { CHEST } from '../signs/chest';
 import { GENERAL } from '../signs/general';
+import { HARM } from '../signs/harm';
 import { SKIN } from '../signs/skin';
 
 export const breathing: Complaint = {
@@ -15,11 +16,20 @@ export const breathing: Complaint = {
     CHEST.stridor,
     CHEST.drooling,
     CHEST.clotLeg,
+    HARM.smoke,
   ],
   emergency: [
     CHEST.breathlessAtRest,
     CHEST.laboured,
+    CHEST.youngWheeze,
     CHEST.relieverFails,
+    sign(
+      'asthma-intensive-care',
+      'Crise d’asthme, avec un séjour aux soins intensifs par le passé',
+      'unverified',
+      { ages: FROM_1 }
+    ),
+    CHEST.chronicFlare,
     CHEST.abrupt,
     sign('cannot-lie-flat', 'Manque d’air qui empêche de rester en position couchée', 'breath', {
       ages: FROM_12,
@@ -29,9 +39,12 @@ export const breathing: Complaint = {
     CHEST.racing,
     CHEST.clotRisk,
     CHEST.afterChoking,
+    GENERAL.listless,
+    CHEST.recentPressure,
+    GENERAL.ketotic,
   ],
   alwaysConsult: 'Une gêne à respirer demande toujours un avis médical',
-  situations: { 'under-3-months': 2, pregnant: 2 },
+  situations: { 'under-3-months': 2, pregnant: 2, 'weak-immunity': 2 },
   advice: {
     prepare: 'Notez les sprays ou traitements déjà pris, avec l’heure.',
     onTheWay: 'Le buste doit rester droit. Suivez le plan de crise s’il y en a un.',

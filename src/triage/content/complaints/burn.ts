@@ -15,7 +15,7 @@ export const burn: Complaint = {
     }),
     HARM.eyeSplash,
     HARM.corrosive,
-    sign('smoke-inhaled', 'Fumée d’incendie respirée, suie dans le nez ou voix changée', 'burn'),
+    HARM.smoke,
     sign(
       'extensive-burn',
       'Cloques ou peau à vif sur une grande surface, comme un bras entier',
@@ -44,6 +44,7 @@ export const burn: Complaint = {
   ],
   aid: 'burn',
   consultAfterDays: 7,
+  consultFromFeverC: 38,
   alwaysConsult: only(CHILD, 'Chez l’enfant, toute brûlure demande un avis médical'),
   situations: { 'under-3-months': 2, 'weak-immunity': 3, 'chronic-illness': 3, 'over-75': 3 },
   advice: {

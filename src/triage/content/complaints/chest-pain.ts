@@ -52,7 +52,7 @@ export const chestPain: Complaint = {
     { ...HARM.battery, ages: UNDER_12 },
   ],
   alwaysConsult: 'Une douleur dans la poitrine demande toujours un avis médical',
-  situations: { 'chronic-illness': 2, 'over-75': 2 },
+  situations: { 'weak-immunity': 2, 'chronic-illness': 2, 'over-75': 2 },
   advice: {
     prepare: 'Notez quand la douleur a commencé et ce qui l’a déclenchée.',
     onTheWay: 'Privilégiez la position assise et le moins de marche possible.',

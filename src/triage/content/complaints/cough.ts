@@ -1,15 +1,5 @@
 import { DRINK, RELIEF } from '../care';
-import {
-  ADULT,
-  CHILD,
-  type Complaint,
-  FROM_1,
-  FROM_6,
-  FROM_12,
-  only,
-  sign,
-  UNDER_12,
-} from '../define';
+import { CHILD, type Complaint, FROM_1, FROM_12, only, sign, UNDER_12 } from '../define';
 import { CHEST } from '../signs/chest';
 import { GENERAL } from '../signs/general';
 import { NERVES } from '../signs/nerves';
@@ -35,12 +25,7 @@ export const cough: Complaint = {
     CHEST.coughBlood,
     CHEST.afterChoking,
     CHEST.clotRisk,
-    sign(
-      'lung-disease-flare',
-      'Maladie du cœur ou des poumons, avec un souffle bien pire que d’habitude',
-      'unverified',
-      { ages: ADULT }
-    ),
+    CHEST.chronicFlare,
     GENERAL.refusesFeeds,
     GENERAL.listless,
     { ...GENERAL.dry, ages: UNDER_12 },
@@ -50,25 +35,26 @@ export const cough: Complaint = {
   ],
   today: [
     CHEST.shortOfBreath,
-    sign(
-      'hurts-to-breathe',
-      'Point douloureux d’un côté en respirant, ou crachats teintés de sang',
-      'nhs/pneumonia',
-      { ages: FROM_6 }
-    ),
+    CHEST.pleuriticPain,
     CHEST.barking,
     sign(
       'coughing-fits',
       'Quintes de toux qui font vomir ou perdre le souffle',
       'nhs/whooping-cough'
     ),
-    GENERAL.longFever,
+    { ...GENERAL.longFever, ages: CHILD },
+    sign(
+      'cold-relapse',
+      'Rechute après un mieux, ou douleur tenace d’une oreille ou des sinus',
+      'nhs/common-cold',
+      { ages: FROM_12 }
+    ),
     GENERAL.bedridden,
     GENERAL.drinksLess,
     { ...GENERAL.earache, ages: CHILD },
   ],
   consultAfterDays: 21,
-  situations: { pregnant: 3, 'weak-immunity': 3, 'chronic-illness': 3, 'over-75': 4 },
+  situations: { pregnant: 3, 'weak-immunity': 3, 'chronic-illness': 3, 'over-65': 4 },
   advice: {
     prepare: 'Notez depuis quand la toux dure et les températures mesurées.',
     onTheWay: [

@@ -9,16 +9,7 @@ export const diabetes: Complaint = {
   code: 'diabetes',
   label: 'Diabète, taux de sucre',
   synonyms: 'diabétique, glycémie, hypoglycémie, hyperglycémie, insuline, acétone, cétones, soif',
-  call: [
-    sign(
-      'low-sugar-unresponsive',
-      'Sucre bas, avec des réactions anormales',
-      'nhs/low-blood-sugar',
-      { aid: 'low-sugar' }
-    ),
-    NERVES.drowsy,
-    CHEST.withSweat,
-  ],
+  call: [GENERAL.hypoglycaemia, NERVES.drowsy, CHEST.withSweat],
   emergency: [
     sign(
       'sugar-stays-low',

@@ -2,6 +2,7 @@ import { RELIEF } from '../care';
 import { BABY, type Complaint, FROM_1, only, sign } from '../define';
 import { GENERAL } from '../signs/general';
 import { HARM } from '../signs/harm';
+import { INJURY } from '../signs/injury';
 import { NERVES } from '../signs/nerves';
 
 export const ear: Complaint = {
@@ -9,13 +10,7 @@ export const ear: Complaint = {
   label: 'Mal à l’oreille',
   synonyms:
     'otite, oreille bouchée, oreille qui coule, tympan, entend mal, audition, sourd, acouphène, bourdonnement, cérumen',
-  call: [
-    NERVES.stiffNeck,
-    NERVES.fontanelle,
-    sign('ear-after-blow', 'Sang ou liquide clair par l’oreille après un choc à la tête', 'head', {
-      aid: 'spine',
-    }),
-  ],
+  call: [NERVES.stiffNeck, NERVES.fontanelle, INJURY.skullLeak],
   emergency: [
     HARM.battery,
     sign('behind-ear', 'Gonflement rouge derrière l’oreille, qui la décolle', 'nhs/mastoiditis'),

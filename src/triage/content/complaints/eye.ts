@@ -11,9 +11,14 @@ export const eye: Complaint = {
   specialty: 'ophthalmology',
   call: [HARM.eyeSplash, NERVES.sightLoss],
   emergency: [
-    sign('eye-pierced', 'Œil percé ou frappé fort, ou éclat resté dedans', 'nhs/eye-injuries', {
-      aid: 'embedded',
-    }),
+    sign(
+      'eye-pierced',
+      'L’œil lui-même est percé ou frappé fort, ou un éclat y a été projeté ou planté',
+      'nhs/eye-injuries',
+      {
+        aid: 'embedded',
+      }
+    ),
     SKIN.redEye,
     sign(
       'eye-light-or-pupil',
@@ -28,11 +33,22 @@ export const eye: Complaint = {
     ),
     SKIN.eyelids,
     NERVES.arteritis,
+    sign(
+      'eye-after-surgery',
+      'Douleur ou vue qui baisse après une opération ou une injection dans l’œil',
+      'unverified',
+      { ages: FROM_6 }
+    ),
   ],
   today: [
-    sign('eye-ache', 'Vraie douleur dans l’œil lui-même, plus qu’une irritation', 'eye', {
-      ages: FROM_1,
-    }),
+    sign(
+      'eye-ache',
+      'Vraie douleur dans l’œil lui-même, ou poussière que le rinçage n’enlève pas',
+      'eye',
+      {
+        ages: FROM_1,
+      }
+    ),
     sign('lens-wearer', 'Œil rouge avec port de lentilles', 'eye', { ages: FROM_6 }),
     sign(
       'eye-pus',
@@ -45,6 +61,7 @@ export const eye: Complaint = {
     SKIN.shingles,
   ],
   consultAfterDays: 7,
+  consultFromFeverC: 39,
   advice: {
     prepare: 'Notez l’heure du début et, s’il y en a un, le produit ou l’objet en cause.',
     onTheWay: 'Protégez l’œil de la lumière et des chocs, sans appuyer.',

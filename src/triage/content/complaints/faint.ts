@@ -5,7 +5,7 @@ import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
 import { HARM } from '../signs/harm';
 import { INJURY } from '../signs/injury';
-import { ECTOPIC } from '../signs/maternal';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { NERVES } from '../signs/nerves';
 import { SKIN } from '../signs/skin';
 
@@ -34,14 +34,18 @@ export const faint: Complaint = {
       'Évanouissement avec des secousses ou une blessure sérieuse',
       'faint'
     ),
+    NERVES.bleedingFaint,
     NERVES.collapse,
     NERVES.sightLoss,
     NERVES.balance,
     NERVES.passedStroke,
     NERVES.thunderclap,
-    ECTOPIC.collapse,
+    EARLY_PREGNANCY.collapse,
     GUT.aneurysm,
     SKIN.anaphylaxis,
+    CHEST.withSweat,
+    CHEST.withBreathless,
+    GENERAL.hypoglycaemia,
   ],
   emergency: [
     NERVES.vertigoDeaf,
@@ -58,6 +62,8 @@ export const faint: Complaint = {
       { ages: UNDER_12 }
     ),
     CHEST.racing,
+    CHEST.slowPulse,
+    CHEST.hypertensiveCrisis,
     CHEST.breathlessAtRest,
     GUT.blackStool,
     GENERAL.dry,
@@ -65,6 +71,8 @@ export const faint: Complaint = {
     INJURY.afterHeadBlow,
     INJURY.blowOnThinner,
     HARM.fumes,
+    EARLY_PREGNANCY.pain,
+    GENERAL.dialysisOrAdrenal,
   ],
   today: [
     sign('brief-faint', 'Bref évanouissement, avec retour complet à la normale', 'faint'),
@@ -81,6 +89,7 @@ export const faint: Complaint = {
     GENERAL.pallor,
   ],
   consultAfterDays: 2,
+  consultFromFeverC: 38,
   situations: { pregnant: 3, 'blood-thinner': 3, 'chronic-illness': 3, 'over-75': 3 },
   advice: {
     prepare: 'Notez la durée du malaise et ce que les témoins ont vu.',

@@ -4,6 +4,7 @@ import { CHEST } from '../signs/chest';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
 import { INJURY } from '../signs/injury';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { NERVES } from '../signs/nerves';
 import { SKIN } from '../signs/skin';
 import { URINARY } from '../signs/urinary';
@@ -34,6 +35,15 @@ export const fever: Complaint = {
     GENERAL.kawasaki,
     GENERAL.tropics,
     GENERAL.afterSurgery,
+    sign(
+      'fever-with-device',
+      'Fièvre avec un cathéter, une sonde, une valve ou une drogue injectée',
+      'unverified'
+    ),
+    EARLY_PREGNANCY.afterLoss,
+    GENERAL.toxicShock,
+    SKIN.spreadingFever,
+    { ...CHEST.quinsy, ages: FROM_1 },
     INJURY.hotJoint,
     URINARY.flankFever,
     GUT.rigid,
@@ -63,7 +73,7 @@ export const fever: Complaint = {
       aid: 'contagious',
     }),
     GUT.keepsNothing,
-    sign('fever-over-65', 'Fièvre à 65 ans ou plus', 'nhs/flu', { ages: ADULT }),
+    { ...CHEST.pleuriticPain, ages: ADULT },
   ],
   consultAfterDays: 7,
   situations: {
@@ -71,7 +81,7 @@ export const fever: Complaint = {
     pregnant: 3,
     'weak-immunity': 2,
     'chronic-illness': 3,
-    'over-75': 3,
+    'over-65': 3,
   },
   advice: {
     prepare: 'Notez les températures mesurées et l’heure du dernier médicament.',

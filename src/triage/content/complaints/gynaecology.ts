@@ -3,7 +3,7 @@ import { type Complaint, FROM_12, sign } from '../define';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
 import { HARM } from '../signs/harm';
-import { ECTOPIC } from '../signs/maternal';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { NERVES } from '../signs/nerves';
 import { URINARY } from '../signs/urinary';
 
@@ -14,23 +14,16 @@ export const gynaecology: Complaint = {
     'gynécologie, règles douloureuses, saignement vaginal, vagin, vulve, mycose vaginale, pertes blanches, démangeaisons intimes, ovaire, tampon, stérilet, mastite',
   ages: FROM_12,
   specialty: 'maternity',
-  call: [ECTOPIC.collapse, NERVES.collapse],
+  call: [EARLY_PREGNANCY.collapse, NERVES.collapse, NERVES.bleedingFaint],
   emergency: [
     URINARY.soakedPads,
-    ECTOPIC.pain,
-    sign(
-      'late-period-bleeding',
-      'Saignement inhabituel avec un retard de règles ou un test positif',
-      'ectopic'
-    ),
+    EARLY_PREGNANCY.pain,
+    EARLY_PREGNANCY.bleeding,
     GUT.severePain,
     GUT.rigid,
-    sign(
-      'tampon-fever',
-      'Forte fièvre ou éruption avec un tampon ou une coupe menstruelle',
-      'nhs/toxic-shock-syndrome'
-    ),
+    GENERAL.toxicShock,
     GENERAL.afterSurgery,
+    EARLY_PREGNANCY.afterLoss,
     HARM.sexualAssault,
   ],
   today: [
@@ -51,6 +44,7 @@ export const gynaecology: Complaint = {
     URINARY.burning,
   ],
   consultAfterDays: 7,
+  consultFromFeverC: 38,
   situations: { pregnant: 3, 'weak-immunity': 3, 'blood-thinner': 3 },
   advice: {
     prepare: 'Notez la date des dernières règles et le nombre de protections utilisées.',

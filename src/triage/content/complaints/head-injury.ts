@@ -14,10 +14,15 @@ export const headInjury: Complaint = {
     INJURY.highEnergy,
     INJURY.spine,
     INJURY.skull,
+    INJURY.skullLeak,
     INJURY.seizureAfterBlow,
     NERVES.drowsy,
-    NERVES.sightLoss,
-    NERVES.balance,
+    sign(
+      'sight-or-gait-after-blow',
+      'Depuis le choc : vue double ou perdue, ou peine à marcher droit ou à bouger',
+      'head',
+      { ages: FROM_1, aid: 'spine' }
+    ),
   ],
   emergency: [
     INJURY.knockedOut,
@@ -27,7 +32,7 @@ export const headInjury: Complaint = {
     sign('baby-after-blow', 'Vomissement, bosse ou bleu à la tête depuis le choc', 'unverified', {
       ages: BABY,
     }),
-    sign('changed-after-blow', 'Comportement changé ou pleurs inhabituels depuis le choc', 'head'),
+    INJURY.behaviourChange,
     sign('scalp-wound', 'Plaie ouverte, ou bosse de plus de 5 cm', 'head'),
     INJURY.jaw,
     INJURY.brainSurgery,

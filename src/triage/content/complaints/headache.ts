@@ -1,5 +1,6 @@
 import { DRINK, NO_NSAID, RELIEF } from '../care';
 import { ADULT, type Complaint, FROM_1, FROM_6, sign, UNDER_12 } from '../define';
+import { CHEST } from '../signs/chest';
 import { GENERAL } from '../signs/general';
 import { HARM } from '../signs/harm';
 import { INJURY } from '../signs/injury';
@@ -18,6 +19,7 @@ export const headache: Complaint = {
     NERVES.sightLoss,
     NERVES.balance,
     NERVES.passedStroke,
+    NERVES.meningism,
     NERVES.drowsy,
   ],
   emergency: [
@@ -32,6 +34,7 @@ export const headache: Complaint = {
       'headache',
       { ages: FROM_6 }
     ),
+    CHEST.hypertensiveCrisis,
     HARM.fumes,
     GENERAL.tropics,
     NERVES.fainted,
@@ -56,6 +59,7 @@ export const headache: Complaint = {
     SKIN.tick,
   ],
   consultAfterDays: 7,
+  consultFromFeverC: 39,
   situations: { pregnant: 3, 'weak-immunity': 3, 'blood-thinner': 3, 'over-75': 3 },
   advice: {
     prepare: 'Notez quand le mal de tête a commencé et les médicaments déjà pris.',

@@ -1,8 +1,9 @@
 import { DRINK } from '../care';
-import { type Complaint, FROM_6, sign } from '../define';
+import { type Complaint, sign } from '../define';
 import { CHEST } from '../signs/chest';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
+import { URINARY } from '../signs/urinary';
 
 export const heatCold: Complaint = {
   code: 'heat-cold',
@@ -31,7 +32,7 @@ export const heatCold: Complaint = {
     ),
     GENERAL.dry,
     GENERAL.listless,
-    sign('brown-urine', 'Urine brune et muscles très douloureux', 'unverified', { ages: FROM_6 }),
+    URINARY.rhabdomyolysis,
     CHEST.racing,
   ],
   today: [
@@ -46,6 +47,7 @@ export const heatCold: Complaint = {
     GUT.keepsNothing,
   ],
   consultAfterDays: 2,
+  consultFromFeverC: 38,
   situations: { 'under-3-months': 2, pregnant: 3, 'chronic-illness': 3, 'over-75': 3 },
   advice: {
     prepare: 'Notez la durée de l’exposition à la chaleur ou au froid.',

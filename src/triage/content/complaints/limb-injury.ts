@@ -1,5 +1,5 @@
 import { COLD_PACK, NO_FOOD, RELIEF } from '../care';
-import { BABY, type Complaint, FROM_1, FROM_6, only, sign } from '../define';
+import { BABY, type Complaint, FROM_1, FROM_6, only, sign, UNDER_12 } from '../define';
 import { HARM } from '../signs/harm';
 import { INJURY } from '../signs/injury';
 
@@ -25,6 +25,7 @@ export const limbInjury: Complaint = {
     INJURY.knockedOut,
     INJURY.fellFromFaint,
     HARM.inflicted,
+    { ...INJURY.hotJoint, ages: UNDER_12 },
   ],
   today: [
     INJURY.hardToUse,
@@ -43,6 +44,7 @@ export const limbInjury: Complaint = {
     INJURY.tetanus,
   ],
   consultAfterDays: 21,
+  consultFromFeverC: 38,
   alwaysConsult: only(BABY, 'Avant un an, tout membre blessé doit être examiné'),
   situations: { 'under-3-months': 2, 'blood-thinner': 3, 'over-75': 3 },
   advice: {

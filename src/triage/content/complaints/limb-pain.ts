@@ -1,9 +1,11 @@
 import { NO_NSAID, RELIEF } from '../care';
 import { BABY, CHILD_FROM_1, type Complaint, FROM_6, FROM_12, only, sign } from '../define';
 import { CHEST } from '../signs/chest';
+import { GENERAL } from '../signs/general';
 import { INJURY } from '../signs/injury';
 import { NERVES } from '../signs/nerves';
 import { SKIN } from '../signs/skin';
+import { URINARY } from '../signs/urinary';
 
 export const limbPain: Complaint = {
   code: 'limb-pain',
@@ -17,6 +19,8 @@ export const limbPain: Complaint = {
     INJURY.deformed,
     SKIN.spreadingFever,
     SKIN.necrosis,
+    SKIN.infectedHand,
+    GENERAL.afterSurgery,
     sign(
       'whole-limb-swollen',
       'Une jambe très enflée et tendue, ou enflée après opération ou alitement',
@@ -26,9 +30,17 @@ export const limbPain: Complaint = {
     NERVES.growingWeakness,
     NERVES.sphincters,
     CHEST.breathlessAtRest,
+    NERVES.spasms,
+    URINARY.rhabdomyolysis,
   ],
   today: [
     INJURY.calf,
+    sign(
+      'leg-after-immobility',
+      'Mal à une jambe après un long trajet, une opération, un plâtre ou un alitement',
+      'unverified',
+      { ages: FROM_12 }
+    ),
     SKIN.infected,
     sign(
       'swollen-joint',
@@ -44,8 +56,9 @@ export const limbPain: Complaint = {
     SKIN.diabeticFoot,
   ],
   consultAfterDays: 21,
+  consultFromFeverC: 38,
   alwaysConsult: only(BABY, 'Avant un an, un membre douloureux ou enflé doit être examiné'),
-  situations: { 'weak-immunity': 3, 'blood-thinner': 3 },
+  situations: { pregnant: 3, 'weak-immunity': 3, 'blood-thinner': 3 },
   advice: {
     prepare: 'Notez tout voyage, opération ou infection de ces dernières semaines.',
     onTheWay: 'Soutenez le membre et ôtez ce qui le serre.',

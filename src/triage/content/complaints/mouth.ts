@@ -38,9 +38,14 @@ export const mouth: Complaint = {
       'Joue ou gencive enflée, avec du pus, une douleur ou de la fièvre',
       'dental'
     ),
-    sign('toothache-unrelieved', 'Mal de dents que les antidouleurs ne calment pas', 'dental', {
-      ages: FROM_1,
-    }),
+    sign(
+      'toothache-unrelieved',
+      'Mal de dents qui résiste aux antidouleurs ou dure plus de 2 jours',
+      'dental',
+      {
+        ages: FROM_1,
+      }
+    ),
     sign('tooth-broken', 'Dent cassée, ou dent de lait touchée par un choc', 'unverified'),
     sign(
       'lasting-ulcer',
@@ -53,6 +58,7 @@ export const mouth: Complaint = {
     sign('white-patches', 'Plaques blanches dans la bouche, qui ne s’essuient pas', 'unverified'),
     GENERAL.drinksLess,
   ],
+  consultFromFeverC: 39,
   situations: { 'weak-immunity': 3 },
   advice: {
     prepare: 'Notez tout choc ou soin dentaire récent.',

@@ -11,7 +11,7 @@ export const nose: Complaint = {
   label: 'Nez qui saigne, sinus',
   synonyms:
     'nez, saignement de nez, sang du nez, épistaxis, sinusite, nez cassé, objet dans le nez, narine',
-  call: [INJURY.skull, NERVES.stiffNeck],
+  call: [INJURY.skullLeak, NERVES.stiffNeck],
   emergency: [
     sign(
       'long-nosebleed',

@@ -34,19 +34,12 @@ export const palpitations: Complaint = {
       'Palpitations anormales apparues pendant un effort',
       'unverified'
     ),
-    sign(
-      'slow-pulse',
-      'Pouls très lent ou tension très basse, avec faiblesse ou vertiges',
-      'unverified'
-    ),
-    sign(
-      'pressure-and-symptoms',
-      'Tension à 180/120 ou plus, avec mal de tête ou vue troublée',
-      'unverified'
-    ),
+    CHEST.slowPulse,
+    CHEST.hypertensiveCrisis,
     CHEST.breathlessAtRest,
     CHEST.recentPressure,
     GUT.blackStool,
+    GENERAL.dialysisOrAdrenal,
   ],
   today: [
     sign(
@@ -59,6 +52,7 @@ export const palpitations: Complaint = {
     GENERAL.weightLoss,
   ],
   consultAfterDays: 7,
+  consultFromFeverC: 38,
   situations: { pregnant: 3, 'chronic-illness': 3, 'over-75': 3 },
   advice: {
     prepare: 'Notez l’heure du début, et le pouls ou la tension s’ils ont été mesurés.',

@@ -23,6 +23,7 @@ export const poison: Complaint = {
     HARM.corrosive,
     CHEST.drooling,
     NERVES.collapse,
+    HARM.smoke,
   ],
   emergency: [
     HARM.battery,

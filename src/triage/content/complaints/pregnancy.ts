@@ -1,7 +1,7 @@
 import { DRINK, NO_NSAID } from '../care';
 import { type Complaint, FROM_12 } from '../define';
 import { CHEST } from '../signs/chest';
-import { ECTOPIC } from '../signs/maternal';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { NERVES } from '../signs/nerves';
 import { URINARY } from '../signs/urinary';
 
@@ -14,7 +14,7 @@ export const pregnancy: Complaint = {
   specialty: 'maternity',
   implies: 'pregnant',
   call: [NERVES.collapse, NERVES.thunderclap],
-  emergency: [ECTOPIC.pain, URINARY.soakedPads, URINARY.flankFever, CHEST.breathlessAtRest],
+  emergency: [EARLY_PREGNANCY.pain, URINARY.soakedPads, URINARY.flankFever, CHEST.breathlessAtRest],
   alwaysConsult:
     'Pendant la grossesse et après la naissance, tout souci mérite un avis le jour même',
   advice: {

@@ -14,6 +14,7 @@ export const rash: Complaint = {
   emergency: [
     SKIN.peeling,
     SKIN.hivesVomiting,
+    SKIN.generalisedReaction,
     SKIN.spreadingFever,
     SKIN.necrosis,
     SKIN.eyelids,
@@ -41,6 +42,7 @@ export const rash: Complaint = {
       { ages: FROM_12 }
     ),
   ],
+  consultFromFeverC: 39,
   situations: { pregnant: 3, 'weak-immunity': 3 },
   advice: {
     prepare: 'Notez quand la peau a changé et les médicaments pris récemment.',

@@ -1,7 +1,7 @@
 import { type Complaint, FROM_12, sign } from '../define';
 import { GUT } from '../signs/digestive';
 import { HARM } from '../signs/harm';
-import { ECTOPIC } from '../signs/maternal';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { URINARY } from '../signs/urinary';
 
 export const sexualHealth: Complaint = {
@@ -10,13 +10,14 @@ export const sexualHealth: Complaint = {
   synonyms:
     'préservatif, pilule du lendemain, contraception, VIH, sida, IST, MST, herpès génital, chlamydia, viol, agression sexuelle, abus, sexe',
   ages: FROM_12,
-  call: [ECTOPIC.collapse, HARM.attempt],
+  call: [EARLY_PREGNANCY.collapse, HARM.attempt],
   emergency: [
     HARM.sexualAssault,
     sign('hiv-exposure', 'Risque de contact avec le VIH ces 3 derniers jours', 'nhs/hiv-and-aids'),
     HARM.needle,
     URINARY.testicle,
-    ECTOPIC.pain,
+    EARLY_PREGNANCY.pain,
+    EARLY_PREGNANCY.bleeding,
     GUT.severePain,
     URINARY.retention,
     HARM.suicidal,

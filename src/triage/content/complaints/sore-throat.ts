@@ -3,6 +3,7 @@ import { type Complaint, FROM_1, only, sign, UNDER_6 } from '../define';
 import { CHEST } from '../signs/chest';
 import { GENERAL } from '../signs/general';
 import { NERVES } from '../signs/nerves';
+import { SKIN } from '../signs/skin';
 
 export const soreThroat: Complaint = {
   code: 'sore-throat',
@@ -10,16 +11,15 @@ export const soreThroat: Complaint = {
   synonyms:
     'angine, mal de cou, amygdales, pharyngite, laryngite, mal en avalant, voix cassée, enroué, ganglions',
   ages: FROM_1,
-  call: [CHEST.drooling, CHEST.stridor, NERVES.stiffNeck],
+  call: [CHEST.drooling, CHEST.stridor, NERVES.stiffNeck, SKIN.anaphylaxis],
   emergency: [
-    sign(
-      'quinsy',
-      'Bouche qui s’ouvre à peine, voix étouffée, ou gorge enflée d’un seul côté',
-      'unverified'
-    ),
+    CHEST.quinsy,
     sign('throat-galloping', 'Mal de gorge extrême, qui empire d’heure en heure', 'throat'),
     sign('tonsil-bleeding', 'Saignement après une opération des amygdales', 'unverified'),
+    sign('neck-swollen', 'Cou très enflé, ou impossible à tourner', 'unverified'),
+    sign('throat-object', 'Aliment, arête ou objet resté coincé dans la gorge', 'swallow'),
     GENERAL.dry,
+    CHEST.breathlessAtRest,
     CHEST.laboured,
     GENERAL.listless,
   ],
@@ -35,7 +35,7 @@ export const soreThroat: Complaint = {
     GENERAL.longFever,
   ],
   consultAfterDays: 7,
-  situations: { 'weak-immunity': 3 },
+  situations: { 'weak-immunity': 3, 'chronic-illness': 4, 'over-65': 4 },
   advice: {
     prepare: 'Notez depuis quand avaler est difficile.',
     onTheWay: 'Privilégiez la position assise, un peu penchée en avant.',

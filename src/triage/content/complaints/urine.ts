@@ -2,6 +2,7 @@ import { DRINK, RELIEF } from '../care';
 import { type Complaint, sign } from '../define';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { NERVES } from '../signs/nerves';
 import { URINARY } from '../signs/urinary';
 
@@ -18,13 +19,17 @@ export const urine: Complaint = {
     URINARY.testicle,
     sign(
       'urine-clots',
-      'Caillots dans l’urine, sang après un choc, ou sonde bouchée',
+      'Caillots dans l’urine, sang après un choc, ou sonde bouchée ou sortie',
       'unverified'
     ),
     NERVES.sphincters,
     GENERAL.ketotic,
     GENERAL.dry,
     GENERAL.rigors,
+    GENERAL.listless,
+    GENERAL.afterSurgery,
+    EARLY_PREGNANCY.pain,
+    URINARY.rhabdomyolysis,
   ],
   alwaysConsult: 'Un trouble urinaire demande un avis, et souvent une analyse d’urine',
   advice: {

@@ -1,10 +1,11 @@
 import { DRINK, NO_NSAID } from '../care';
-import { ADULT, BABY, CHILD, type Complaint, FROM_1, FROM_6, only, sign } from '../define';
+import { ADULT, BABY, CHILD, type Complaint, FROM_1, FROM_6, only, sign, UNDER_6 } from '../define';
 import { CHEST } from '../signs/chest';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
 import { HARM } from '../signs/harm';
 import { INJURY } from '../signs/injury';
+import { EARLY_PREGNANCY } from '../signs/maternal';
 import { NERVES } from '../signs/nerves';
 import { URINARY } from '../signs/urinary';
 
@@ -16,15 +17,18 @@ export const vomiting: Complaint = {
   call: [
     GUT.vomitBlood,
     NERVES.stiffNeck,
+    NERVES.meningism,
     NERVES.fontanelle,
     NERVES.thunderclap,
     CHEST.withSweat,
     NERVES.collapse,
+    NERVES.bleedingFaint,
   ],
   emergency: [
     GENERAL.dry,
     GENERAL.listless,
     GENERAL.refusesFeeds,
+    CHEST.laboured,
     GUT.greenVomit,
     GUT.projectile,
     GUT.blackStool,
@@ -38,12 +42,16 @@ export const vomiting: Complaint = {
     ),
     GUT.rigid,
     GUT.severePain,
-    GUT.movedRight,
-    { ...GUT.blocked, ages: ADULT },
+    GUT.lowerRight,
+    { ...GUT.blocked, ages: FROM_6 },
+    GUT.afterSurgery,
+    EARLY_PREGNANCY.pain,
+    GENERAL.dialysisOrAdrenal,
     GENERAL.diabeticVomiting,
     GENERAL.ketotic,
     INJURY.afterHeadBlow,
     HARM.toxic,
+    { ...HARM.battery, ages: UNDER_6 },
     GENERAL.tropics,
     { ...URINARY.flankFever, ages: ADULT },
   ],
@@ -52,12 +60,7 @@ export const vomiting: Complaint = {
     GUT.adultBlood,
     GENERAL.drinksLess,
     sign('vomiting-two-days', 'Vomissements depuis plus de 2 jours', 'nhs/norovirus'),
-    sign(
-      'dark-urine',
-      'Urines rares et foncées, ou tête qui tourne à chaque lever',
-      'nhs/dehydration',
-      { ages: FROM_6 }
-    ),
+    GENERAL.earlyDehydration,
     sign(
       'diarrhoea-after',
       'Diarrhée après des antibiotiques, l’hôpital ou un voyage lointain',
@@ -66,9 +69,18 @@ export const vomiting: Complaint = {
     sign('many-stools', 'Plus de 5 selles liquides ou 2 vomissements en 24 heures', 'unverified', {
       ages: BABY,
     }),
+    sign(
+      'frequent-stools',
+      'Au moins 6 selles liquides en 24 heures, ou vomissements incessants',
+      'unverified',
+      { ages: FROM_1 }
+    ),
+    { ...GUT.constipation, ages: FROM_6 },
+    { ...GUT.jaundice, ages: FROM_6 },
   ],
   consultAfterDays: 7,
-  situations: { 'weak-immunity': 3, 'chronic-illness': 3, 'over-75': 3 },
+  consultFromFeverC: 39,
+  situations: { pregnant: 3, 'weak-immunity': 3, 'chronic-illness': 3, 'over-75': 3 },
   advice: {
     prepare: 'Notez le nombre de vomissements et de selles, et l’heure de la dernière urine.',
     onTheWay: 'Prévoyez un sac et des habits de rechange.',

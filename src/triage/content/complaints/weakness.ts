@@ -1,5 +1,6 @@
 import { NO_FOOD, NO_NSAID } from '../care';
 import { ADULT, type Complaint, FROM_1, only, sign } from '../define';
+import { GENERAL } from '../signs/general';
 import { INJURY } from '../signs/injury';
 import { NERVES } from '../signs/nerves';
 import { VITAL } from '../signs/vital';
@@ -18,6 +19,7 @@ export const weakness: Complaint = {
     NERVES.thunderclap,
     INJURY.spine,
     INJURY.coldLimb,
+    GENERAL.hypoglycaemia,
   ],
   emergency: [
     NERVES.growingWeakness,
@@ -35,8 +37,11 @@ export const weakness: Complaint = {
     NERVES.sphincters,
     INJURY.afterHeadBlow,
     NERVES.fainted,
+    NERVES.spasms,
+    GENERAL.dialysisOrAdrenal,
   ],
   alwaysConsult: 'Un trouble de la force, de la sensibilité ou de la parole demande un examen',
+  situations: { 'blood-thinner': 2 },
   advice: {
     prepare: 'Notez la dernière heure à laquelle tout était normal.',
     onTheWay: 'Prévoyez un appui pour marcher, afin d’éviter une chute.',

@@ -1,4 +1,5 @@
 import { type Complaint, sign } from '../define';
+import { GENERAL } from '../signs/general';
 import { HARM } from '../signs/harm';
 import { INJURY } from '../signs/injury';
 import { NERVES } from '../signs/nerves';
@@ -23,6 +24,8 @@ export const wound: Complaint = {
     sign('face-or-palm-cut', 'Coupure importante au visage ou à la paume', 'nhs/cuts-and-grazes'),
     SKIN.necrosis,
     SKIN.spreadingFever,
+    SKIN.infectedHand,
+    GENERAL.afterSurgery,
     NERVES.spasms,
     INJURY.afterHeadBlow,
     INJURY.blowOnThinner,
@@ -46,6 +49,7 @@ export const wound: Complaint = {
     SKIN.diabeticFoot,
   ],
   consultAfterDays: 21,
+  consultFromFeverC: 38,
   situations: { 'weak-immunity': 3, 'blood-thinner': 3 },
   advice: {
     prepare: 'Notez l’heure de la blessure et préparez le carnet de vaccination.',

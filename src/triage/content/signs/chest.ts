@@ -11,7 +11,7 @@ export const CHEST = {
   ),
   spreading: sign(
     'chest-spreading',
-    'Douleur de la poitrine qui gagne un bras, la mâchoire ou le dos',
+    'Douleur de la poitrine qui gagne un bras, le cou, la mâchoire ou le dos',
     'nhs/angina',
     seated
   ),
@@ -35,7 +35,7 @@ export const CHEST = {
   ),
   breathlessAtRest: sign(
     'breathless-at-rest',
-    'Manque d’air au repos, en parlant ou après quelques pas',
+    'Manque d’air ou respiration très rapide, au repos ou après quelques pas',
     'unverified',
     { ages: FROM_6, aid: 'sit-up' }
   ),
@@ -113,5 +113,34 @@ export const CHEST = {
     'Crise d’asthme qui empire malgré le maximum de spray de secours',
     'unverified',
     { ages: FROM_1, aid: 'sit-up' }
+  ),
+  chronicFlare: sign(
+    'lung-disease-flare',
+    'Maladie du cœur ou des poumons, avec un souffle bien pire que d’habitude',
+    'unverified',
+    { ages: ADULT }
+  ),
+  pleuriticPain: sign(
+    'hurts-to-breathe',
+    'Point douloureux d’un côté en respirant, ou crachats teintés de sang',
+    'nhs/pneumonia',
+    { ages: FROM_6 }
+  ),
+  hypertensiveCrisis: sign(
+    'pressure-and-symptoms',
+    'Tension à 180/120 ou plus, avec mal de tête ou vue troublée',
+    'unverified',
+    { ages: FROM_6 }
+  ),
+  slowPulse: sign(
+    'slow-pulse',
+    'Pouls très lent ou tension très basse, avec faiblesse ou vertiges',
+    'unverified',
+    { ages: FROM_6 }
+  ),
+  quinsy: sign(
+    'quinsy',
+    'Bouche qui s’ouvre à peine, voix étouffée, ou gorge enflée d’un seul côté',
+    'unverified'
   ),
 };

@@ -1,4 +1,4 @@
-import { ADULT, BABY, CHILD, FROM_1, sign, UNDER_6 } from '../define';
+import { ADULT, BABY, CHILD, FROM_1, FROM_6, sign, UNDER_6 } from '../define';
 
 export const GUT = {
   vomitBlood: sign('vomit-blood', 'Vomissement de sang, ou noir comme du marc de café', 'belly', {
@@ -11,9 +11,14 @@ export const GUT = {
     { ages: ADULT, aid: 'lie-down' }
   ),
   rigid: sign('rigid-belly', 'Le ventre est dur ou fait très mal au toucher', 'belly'),
-  severePain: sign('intense-belly-pain', 'Mal de ventre violent, qui ne lâche pas', 'belly', {
-    ages: FROM_1,
-  }),
+  severePain: sign(
+    'intense-belly-pain',
+    'Mal de ventre brutal ou violent, qui ne lâche pas',
+    'belly',
+    {
+      ages: FROM_1,
+    }
+  ),
   movedRight: sign(
     'moved-lower-right',
     'La douleur s’est déplacée en bas à droite',
@@ -35,7 +40,11 @@ export const GUT = {
     ages: ADULT,
   }),
   greenVomit: sign('green-vomit', 'Vomissement vert foncé', 'gastro'),
-  blocked: sign('no-stool-no-wind', 'Ventre gonflé, sans plus aucune selle ni aucun gaz', 'belly'),
+  blocked: sign(
+    'no-stool-no-wind',
+    'Plus aucune selle ni aucun gaz, avec un ventre gonflé ou des vomissements',
+    'belly'
+  ),
   groinLump: sign('groin-lump', 'Boule dure et douloureuse à l’aine ou au nombril', 'unverified'),
   screamingFits: sign(
     'screaming-fits',
@@ -45,12 +54,39 @@ export const GUT = {
   ),
   keepsNothing: sign(
     'keeps-no-drink',
-    'Toutes les boissons sont vomies depuis plus de 8 heures',
+    'Même de petites gorgées sont vomies, depuis 8 heures ou plus',
     'gastro'
   ),
   jaundice: sign('yellow-skin', 'Peau ou blanc des yeux jaunes', 'nhs/jaundice'),
   projectile: sign('projectile-vomit', 'Vomissements en jet après chaque repas', 'unverified', {
     ages: BABY,
   }),
-  babyBlood: sign('nappy-blood', 'Sang dans les selles', 'baby', { ages: BABY }),
+  babyBlood: sign(
+    'nappy-blood',
+    'Sang dans les selles, sauf de simples traces sur une selle dure',
+    'baby',
+    { ages: BABY }
+  ),
+  constipation: sign(
+    'no-stool-for-a-week',
+    'Aucune selle depuis une semaine, ou constipation avec vomissements',
+    'unverified'
+  ),
+  localisedWithFever: sign(
+    'one-side-and-fever',
+    'Douleur fixe d’un côté du ventre, avec fièvre ou jaunisse',
+    'unverified',
+    { ages: FROM_6 }
+  ),
+  lowerRight: sign(
+    'fixed-lower-right',
+    'Douleur qui reste fixée en bas à droite du ventre',
+    'nhs/appendicitis',
+    { ages: FROM_1 }
+  ),
+  afterSurgery: sign(
+    'belly-after-surgery',
+    'Douleur nouvelle ou vomissements dans les 2 mois après une opération du ventre',
+    'unverified'
+  ),
 };

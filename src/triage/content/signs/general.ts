@@ -1,4 +1,4 @@
-import { BABY, FROM_1, FROM_6, sign, UNDER_6, UNDER_12 } from '../define';
+import { BABY, FROM_1, FROM_6, FROM_12, sign, UNDER_6, UNDER_12 } from '../define';
 
 export const GENERAL = {
   dry: sign('no-urine', 'Pas d’urine depuis 12 heures, ou yeux creux et bouche sèche', 'gastro'),
@@ -8,9 +8,14 @@ export const GENERAL = {
     'gastro',
     { ages: UNDER_6 }
   ),
-  refusesFeeds: sign('refuses-feeds', 'Refus de plusieurs tétées ou biberons de suite', 'gastro', {
-    ages: BABY,
-  }),
+  refusesFeeds: sign(
+    'refuses-feeds',
+    'Refus de plusieurs tétées ou biberons de suite, ou bébé trop endormi pour boire',
+    'gastro',
+    {
+      ages: BABY,
+    }
+  ),
   inconsolable: sign('inconsolable', 'Pleurs que rien ne calme depuis plus de 2 heures', 'nantes', {
     ages: UNDER_6,
   }),
@@ -41,7 +46,7 @@ export const GENERAL = {
   ),
   longFever: sign(
     'fever-five-days',
-    'Fièvre depuis 5 jours, ou qui revient après un mieux',
+    'Fièvre chaque jour depuis 5 jours ou plus, ou qui revient après un mieux',
     'fever'
   ),
   bedridden: sign(
@@ -77,5 +82,28 @@ export const GENERAL = {
     'Fièvre depuis 5 jours, avec yeux et lèvres rouges ou mains enflées',
     'unverified',
     { ages: UNDER_12 }
+  ),
+  hypoglycaemia: sign(
+    'low-sugar-unresponsive',
+    'Diabète : sucre bas, avec des réactions anormales',
+    'nhs/low-blood-sugar',
+    { aid: 'low-sugar' }
+  ),
+  earlyDehydration: sign(
+    'dark-urine',
+    'Bouche très sèche, urines rares et foncées, ou tête qui tourne à chaque lever',
+    'nhs/dehydration',
+    { ages: FROM_6 }
+  ),
+  toxicShock: sign(
+    'tampon-fever',
+    'Forte fièvre ou éruption avec un tampon ou une coupe menstruelle',
+    'nhs/toxic-shock-syndrome',
+    { ages: FROM_12 }
+  ),
+  dialysisOrAdrenal: sign(
+    'dialysis-or-adrenal',
+    'Dialyse ou insuffisance surrénale, avec faiblesse, malaise ou vomissements',
+    'unverified'
   ),
 };

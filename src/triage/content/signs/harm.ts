@@ -67,4 +67,9 @@ export const HARM = {
     'unverified',
     { ages: FROM_12 }
   ),
+  smoke: sign(
+    'smoke-inhaled',
+    'Fumée d’incendie respirée, ou suie dans le nez ou la bouche',
+    'burn'
+  ),
 };

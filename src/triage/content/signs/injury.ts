@@ -14,14 +14,19 @@ export const INJURY = {
     { aid: 'spine' }
   ),
   skull: sign(
-    'skull-signs',
-    'Crâne enfoncé, liquide clair par le nez, ou sang dans ou derrière l’oreille',
+    'skull-dent-or-bruise',
+    'Crâne enfoncé, ou bleu derrière une oreille ou autour des deux yeux',
     'head',
     { aid: 'spine' }
   ),
-  stab: sign('stab', 'Plaie profonde au cou, à la poitrine, au ventre ou au dos', 'unverified', {
-    aid: 'bleeding',
-  }),
+  stab: sign(
+    'stab',
+    'Blessure par balle, ou plaie profonde du cou, du torse, du ventre ou de l’aine',
+    'unverified',
+    {
+      aid: 'bleeding',
+    }
+  ),
   severed: sign(
     'severed-or-open',
     'Os qui sort de la peau, ou partie du corps sectionnée ou broyée',
@@ -104,5 +109,16 @@ export const INJURY = {
     'large-swelling',
     'Gonflement ou bleu important, ou qui grandit',
     'nhs/sprains-and-strains'
+  ),
+  behaviourChange: sign(
+    'changed-after-blow',
+    'Comportement changé ou pleurs inhabituels depuis le choc',
+    'head'
+  ),
+  skullLeak: sign(
+    'fluid-after-blow',
+    'Choc à la tête, puis liquide clair par le nez, ou sang ou liquide par l’oreille',
+    'head',
+    { aid: 'spine' }
   ),
 };

@@ -2,7 +2,7 @@ import { FROM_12, sign } from '../define';
 
 const maternity = { specialty: 'maternity', ages: FROM_12 } as const;
 
-export const ECTOPIC = {
+export const EARLY_PREGNANCY = {
   collapse: sign(
     'late-period-faint',
     'Grossesse possible, avec vive douleur au ventre et malaise ou pâleur',
@@ -11,8 +11,20 @@ export const ECTOPIC = {
   ),
   pain: sign(
     'late-period-pain',
-    'Grossesse possible, avec douleur d’un côté du ventre ou à l’épaule',
+    'Retard de règles ou début de grossesse, avec mal au ventre ou à l’épaule',
     'ectopic',
+    maternity
+  ),
+  bleeding: sign(
+    'late-period-bleeding',
+    'Saignement inhabituel avec un retard de règles ou un test positif',
+    'ectopic',
+    maternity
+  ),
+  afterLoss: sign(
+    'after-pregnancy-end',
+    'Fièvre ou douleur croissante dans le mois qui suit une IVG ou une fausse couche',
+    'unverified',
     maternity
   ),
 };
@@ -30,7 +42,7 @@ export const MATERNAL = {
     sign('maternal-flooding', 'Saignement vaginal très abondant', 'unverified', {
       aid: 'lie-down',
     }),
-    ECTOPIC.collapse,
+    EARLY_PREGNANCY.collapse,
     sign('maternal-seizure', 'Convulsions, même terminées', 'unverified', { aid: 'seizure' }),
     sign('maternal-chest', 'Douleur dans la poitrine ou essoufflement soudain', 'maternal', {
       aid: 'sit-up',
@@ -79,7 +91,7 @@ export const MATERNAL = {
     ),
     sign(
       'maternal-vomiting',
-      'Vomissements qui empêchent de boire depuis 8 heures',
+      'Vomissements qui empêchent de boire depuis 8 heures ou de manger depuis un jour',
       'maternal',
       maternity
     ),

@@ -92,4 +92,16 @@ export const NERVES = {
     'unverified',
     { ages: FROM_6 }
   ),
+  bleedingFaint: sign(
+    'faint-and-blood-loss',
+    'Évanouissement, avec selles noires ou sanglantes, ou autre forte perte de sang',
+    'unverified',
+    { ages: FROM_1, aid: 'lie-down' }
+  ),
+  meningism: sign(
+    'stiff-neck-and-light',
+    'À la fois nuque raide et lumière insupportable, même sans fièvre',
+    'gastro',
+    { ages: FROM_6 }
+  ),
 };

@@ -3,7 +3,7 @@ import { FROM_12, sign } from '../define';
 export const SKIN = {
   anaphylaxis: sign(
     'allergy-breathing',
-    'Gorge serrée, sifflement ou malaise après un aliment, un remède ou une piqûre',
+    'Gorge serrée, sifflement ou malaise après aliment, remède, piqûre ou urticaire',
     'nhs/anaphylaxis',
     { aid: 'anaphylaxis' }
   ),
@@ -75,4 +75,14 @@ export const SKIN = {
   diabeticFoot: sign('diabetic-foot', 'Plaie au pied avec un diabète', 'unverified', {
     ages: FROM_12,
   }),
+  generalisedReaction: sign(
+    'widespread-after-intake',
+    'Visage enflé ou plaques partout, juste après un aliment ou un médicament',
+    'unverified'
+  ),
+  infectedHand: sign(
+    'hand-after-wound',
+    'Toute une main ou une articulation rouge et enflée, après morsure ou plaie',
+    'unverified'
+  ),
 };

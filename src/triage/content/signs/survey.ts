@@ -4,7 +4,7 @@ import { GUT } from './digestive';
 import { GENERAL } from './general';
 import { HARM } from './harm';
 import { INJURY } from './injury';
-import { ECTOPIC } from './maternal';
+import { EARLY_PREGNANCY } from './maternal';
 import { NERVES } from './nerves';
 import { SKIN } from './skin';
 import { URINARY } from './urinary';
@@ -13,6 +13,7 @@ import { URINARY } from './urinary';
 export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situations'> = {
   call: [
     NERVES.collapse,
+    NERVES.bleedingFaint,
     CHEST.withSweat,
     NERVES.thunderclap,
     NERVES.stiffNeck,
@@ -30,6 +31,7 @@ export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situation
     CHEST.laboured,
     CHEST.recentPressure,
     CHEST.racing,
+    CHEST.hypertensiveCrisis,
     NERVES.fainted,
     NERVES.growingWeakness,
     NERVES.spasms,
@@ -41,15 +43,20 @@ export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situation
     GUT.blackStool,
     URINARY.retention,
     URINARY.testicle,
-    ECTOPIC.pain,
+    EARLY_PREGNANCY.pain,
     GENERAL.dry,
     GENERAL.ketotic,
     GENERAL.tropics,
+    GENERAL.rigors,
     GENERAL.afterSurgery,
+    GUT.afterSurgery,
+    INJURY.hotJoint,
     SKIN.spreadingFever,
     HARM.suicidal,
     HARM.psychosis,
+    HARM.withdrawal,
     HARM.toxic,
+    HARM.fumes,
     { ...HARM.battery, ages: UNDER_12 },
     HARM.sexualAssault,
     INJURY.afterHeadBlow,
@@ -61,7 +68,7 @@ export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situation
       'Dialyse ou insuline manquée, ou panne d’une sonde ou d’un appareil implanté',
       'unverified'
     ),
-    sign('sent-by-doctor', 'Un médecin ou un laboratoire a dit d’aller à l’hôpital', 'unverified'),
+    GENERAL.dialysisOrAdrenal,
   ],
   today: [
     sign('worse-daily', 'Le problème s’aggrave nettement de jour en jour', 'unverified'),
@@ -77,6 +84,7 @@ export const SURVEY: Pick<Complaint, 'call' | 'emergency' | 'today' | 'situation
       'unverified'
     ),
     GENERAL.drinksLess,
+    GENERAL.earlyDehydration,
     CHEST.shortOfBreath,
     INJURY.calf,
     SKIN.infected,

@@ -31,4 +31,13 @@ export const URINARY = {
     'unverified',
     { ages: FROM_12, specialty: 'maternity' }
   ),
+  rhabdomyolysis: sign('brown-urine', 'Urine brune et muscles très douloureux', 'unverified', {
+    ages: FROM_6,
+  }),
+  flankToGroin: sign(
+    'flank-to-groin',
+    'Douleur d’un flanc qui descend vers l’aine, ou avec du sang dans l’urine',
+    'unverified',
+    { ages: FROM_6 }
+  ),
 };

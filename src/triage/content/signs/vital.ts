@@ -11,9 +11,12 @@ export const OPENING_SIGNS = [
     hint: [
       only(
         ADULT,
-        'Si vous répondez pour vous-même, dites oui si vous vous sentez perdre connaissance.'
+        'Dites aussi oui si elle ne reste pas éveillée quand on lui parle, ou si vous vous sentez perdre connaissance.'
       ),
-      only(CHILD, 'Il ne réagit pas, ou à peine, quand vous lui parlez et le touchez.'),
+      only(
+        CHILD,
+        'Il réagit à peine quand vous lui parlez et le touchez, ou rien ne le tient éveillé.'
+      ),
     ],
   }),
   sign('struggling-to-breathe', 'Étouffement ou très grande peine à respirer', 'breath', {
@@ -38,7 +41,7 @@ export const VITAL = {
   ),
   stroke: sign(
     'one-sided-or-speech',
-    'Trouble soudain de la parole, ou un côté du corps ou du visage paralysé',
+    'Soudain, même un instant : parole troublée, bouche de travers ou un côté faible',
     'stroke',
     { ages: FROM_1, aid: 'stroke' }
   ),
@@ -56,7 +59,7 @@ export const VITAL = {
   seizure: sign('seizing', 'Convulsions en ce moment', 'nhs/epilepsy', { aid: 'seizure' }),
   swelling: sign(
     'swollen-airway',
-    'Gonflement soudain des lèvres, de la langue ou de la gorge',
+    'Langue, gorge ou lèvres qui enflent soudain (sauf lèvre cognée ou piquée)',
     'nhs/anaphylaxis',
     { aid: 'anaphylaxis' }
   ),
