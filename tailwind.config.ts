@@ -6,7 +6,7 @@ import { type Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
 import { PALETTES } from './src/lib/palette';
-import { TYPE_SCALE } from './src/lib/type-scale';
+import { INPUT_FONT, TYPE_SCALE } from './src/lib/type-scale';
 
 const forBrowser = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
 
@@ -41,7 +41,10 @@ export default {
         [textLength(size, maxScale), textLength(lineHeight, maxScale)],
       ])
     ),
-    extend: { maxWidth: { phone: '480px' } },
+    extend: {
+      fontSize: { input: textLength(INPUT_FONT.size, INPUT_FONT.maxScale) },
+      maxWidth: { phone: '480px' },
+    },
   },
   plugins: [
     plugin(({ addBase }) => {

@@ -1,6 +1,6 @@
 import { isActive, isFinal } from '@balise/contract/announcement-state';
 import Info from 'lucide-react-native/icons/info';
-import Send from 'lucide-react-native/icons/send';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import { Callout } from '@/components/common/callout';
 import { NothingStored } from '@/components/common/nothing-stored';
@@ -22,7 +22,7 @@ export default function AnnouncementRoute() {
       <Screen title={t('status.title')} actions={<WaitsButton />}>
         <CancelPendingCallout />
         <NothingStored
-          icon={Send}
+          icon={Megaphone}
           title={t('status.emptyTitle')}
           message={t('status.emptyMessage')}
         />

@@ -12,3 +12,6 @@ export const TYPE_SCALE = {
   display: { size: 28, lineHeight: 33, maxScale: 1.35 },
   code: { size: 36, lineHeight: 44, maxScale: 1.2 },
 } as const;
+
+/** Has no `lineHeight`, which shifts the text of a single-line TextInput off centre on iOS. */
+export const INPUT_FONT = { size: 17, maxScale: 2 } as const;

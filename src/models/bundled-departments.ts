@@ -11,7 +11,7 @@ export const BUNDLED_DEPARTMENTS: Department[] = [
     kind: 'adult',
     lat: 46.1926,
     lng: 6.147,
-    address: 'Rue Gabrielle-Perret-Gentil 4, 1205 Genève',
+    address: 'Rue Gabrielle-Perret-Gentil 2, 1205 Genève',
   },
   {
     ...HUG_ALWAYS_OPEN,

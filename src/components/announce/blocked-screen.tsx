@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import { Callout } from '@/components/common/callout';
 import { MessageView } from '@/components/common/message-view';
@@ -19,7 +19,7 @@ export function BlockedScreen({ department }: Pick<Announcement, 'department'>) 
   return (
     <Screen title={t('announce.title')} actions={actions}>
       <MessageView
-        icon={Send}
+        icon={Megaphone}
         title={t('announce.blocked.title')}
         message={t('announce.blocked.message', { name: department.name })}
       />

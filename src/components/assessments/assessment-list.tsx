@@ -11,7 +11,7 @@ import { t } from '@/lib/i18n';
 
 import { AssessmentRow } from './assessment-row';
 
-const MARGINS = { paddingHorizontal: 16 };
+const MARGINS = { paddingHorizontal: 16, paddingTop: 6 };
 
 export function AssessmentList() {
   const { saved, remove } = useStored('assessments', (state) => state);
@@ -28,7 +28,7 @@ export function AssessmentList() {
         data={saved}
         keyExtractor={({ id }) => id}
         contentContainerStyle={MARGINS}
-        ListHeaderComponent={
+        ListFooterComponent={
           <Text size="caption" tone="muted" className="pb-3">
             {t('assessments.hint')}
           </Text>

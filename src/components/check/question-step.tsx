@@ -6,6 +6,7 @@ import { Screen } from '@/components/common/screen';
 import { FormScroller } from '@/components/form/form-scroller';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useSpoken } from '@/hooks/use-spoken';
 import { t } from '@/lib/i18n';
 import { readTemperature } from '@/triage/temperature';
 
@@ -50,6 +51,9 @@ export function QuestionStep({
   const buttons = (
     <StepButtons canGoOn={chosen !== undefined || typed !== ''} onBack={onBack} onNext={next} />
   );
+  const temperatureError = edit?.refused ? t('question.temperatureError') : undefined;
+  // The field already has the focus, so screen readers would not read its error.
+  useSpoken(temperatureError ?? null);
   const isWarningSign = question.type === 'yesno' || question.type === 'signs';
   const hint = [question.hint, isWarningSign ? t(`question.${question.type}Hint`) : null]
     .filter(Boolean)
@@ -75,7 +79,7 @@ export function QuestionStep({
           ref={field}
           label={t('question.temperature')}
           hint={t('question.temperatureHint')}
-          error={edit?.refused ? t('question.temperatureError') : undefined}
+          error={temperatureError}
           inputMode="decimal"
           returnKeyType="done"
           value={typed}

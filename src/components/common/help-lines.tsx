@@ -29,22 +29,17 @@ export function HelpLines({ title, lines }: HelpLinesProps) {
         {lines.map((line) => {
           const number = HELP_LINES[line];
           const byText = line === 'deafFrance';
-          const name = t(`helpLine.${line}.name`);
-          const detail = t(`helpLine.${line}.detail`);
           return (
             <Pressable
               key={line}
-              aria-label={t(byText ? 'call.textLabel' : 'call.label', {
-                name,
-                detail,
-                number: spellOut(number),
-              })}
+              accessibilityHint={t(byText ? 'call.textHint' : 'call.hint')}
               onPress={() => dial(number, byText ? 'text' : 'call')}
               className="min-h-16 flex-row flex-wrap items-center gap-x-3 gap-y-1 rounded-lg py-3"
             >
-              <TwoLines label={name} detail={detail} />
+              <TwoLines label={t(`helpLine.${line}.name`)} detail={t(`helpLine.${line}.detail`)} />
               <View className={number.length > SHORT_NUMBER_LENGTH ? 'w-full' : ''}>
                 <Fact
+                  aria-label={spellOut(number)}
                   icon={byText ? MessageSquare : Phone}
                   size="lead"
                   weight="heavy"

@@ -14,7 +14,7 @@ export function LeadHeading(props: LeadHeadingProps) {
   const heading = useRef<Text>(null);
   const inFront = useIsFocused();
   useEffect(() => {
-    if (inFront) moveFocus(heading.current);
+    if (inFront) return moveFocus(heading.current);
   }, [inFront, props.children]);
   return <Heading ref={heading} tabIndex={-1} {...props} />;
 }

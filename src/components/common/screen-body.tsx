@@ -1,7 +1,11 @@
-import { type ComponentType, type PropsWithChildren, type ReactNode, useState } from 'react';
-import { ScrollView, type ScrollViewProps, useWindowDimensions, View } from 'react-native';
+import { type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
+import { type ScrollViewProps, useWindowDimensions, View } from 'react-native';
 
-const MAX_PINNED_SHARE = 0.3;
+import { ScrollArea } from '@/components/ui/scroll-area';
+import { useTextScale } from '@/hooks/use-text-scale';
+
+// Below this window height, multiplied by the text scale, pinned actions would hide the content.
+const MIN_HEIGHT_FOR_PINNED_ACTIONS = 560;
 const CONTENT = { flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingTop: 6, paddingBottom: 12 };
 
 export interface ScreenBodyProps
@@ -11,38 +15,22 @@ export interface ScreenBodyProps
   scroller?: ComponentType<ScrollViewProps>;
 }
 
-export function ScreenBody({
-  actions,
-  scroller: Scroller = ScrollView,
-  refreshControl,
-  children,
-}: ScreenBodyProps) {
-  const window = useWindowDimensions();
-  // With large text on a small phone, pinned actions would leave no room to read.
-  const [oversize, setOversize] = useState(0);
-  const limit = window.height * MAX_PINNED_SHARE;
-  const pinned = oversize <= limit;
+export function ScreenBody({ actions, scroller, refreshControl, children }: ScreenBodyProps) {
+  const { height } = useWindowDimensions();
+  const isPinned = height >= MIN_HEIGHT_FOR_PINNED_ACTIONS * useTextScale();
+
   return (
     <>
-      <Scroller
+      <ScrollArea
+        as={scroller}
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT}
         refreshControl={refreshControl}
       >
         {children}
-        {actions && !pinned ? <View className="mt-auto gap-2">{actions}</View> : null}
-      </Scroller>
-      {actions && pinned ? (
-        <View
-          className="gap-2 px-4 pt-2"
-          onLayout={({ nativeEvent: { layout } }) => {
-            if (layout.height > limit) setOversize(layout.height);
-          }}
-        >
-          {actions}
-        </View>
-      ) : null}
+        {actions && !isPinned ? <View className="mt-auto gap-2">{actions}</View> : null}
+      </ScrollArea>
+      {actions && isPinned ? <View className="gap-2 px-4 pt-1">{actions}</View> : null}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 
 import { usePalette } from '@/hooks/use-palette';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
@@ -9,14 +9,16 @@ const WITHOUT_SWIPE_BACK = ['check', 'questions', 'departments/[id]/announce', '
 export function ScreenStack() {
   const { ground } = usePalette();
   const animation = useReducedMotion() ? 'none' : 'default';
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } };
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        animation,
-        headerShown: false,
-        contentStyle: { backgroundColor: ground },
-        gestureEnabled: !WITHOUT_SWIPE_BACK.includes(route.name),
-      })}
-    />
+    <ThemeProvider value={theme}>
+      <Stack
+        screenOptions={({ route }) => ({
+          animation,
+          headerShown: false,
+          gestureEnabled: !WITHOUT_SWIPE_BACK.includes(route.name),
+        })}
+      />
+    </ThemeProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { type Department } from '@balise/contract/department';
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import { Callout } from '@/components/common/callout';
 import { Button } from '@/components/ui/button';
@@ -23,7 +23,7 @@ export function AnnounceButton({ department, etaMinutes }: AnnounceButtonProps) 
     <>
       {obstacle ? <Callout>{obstacle}</Callout> : null}
       <Button
-        icon={Send}
+        icon={Megaphone}
         label={t('department.announce')}
         disabled={obstacle !== null}
         onPress={() =>

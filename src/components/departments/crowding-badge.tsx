@@ -23,6 +23,7 @@ export function CrowdingBadge({ level, stale }: CrowdingBadgeProps) {
   const label = t(`wait.level.${level}`);
   return (
     <View
+      accessible
       role="img"
       aria-label={t('wait.crowding', { level: label })}
       className={`flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${ground}`}

@@ -20,7 +20,7 @@ export function DepartmentCard(outlook: Outlook) {
       className={`gap-1.5 rounded-xl border border-border p-4 ${greyed ? 'bg-border' : 'bg-card'}`}
     >
       <View className="flex-row items-center gap-1">
-        <Text weight="strong" tone={greyed ? 'muted' : 'ink'} className="flex-1">
+        <Text weight="strong" tone={greyed ? 'muted' : 'ink'} className="min-w-0 flex-1">
           {name}
         </Text>
         <Icon as={ChevronRight} tone="muted" size={22} />

@@ -1,6 +1,6 @@
 import { isFinal } from '@balise/contract/announcement-state';
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { View } from 'react-native';
 
 import { LinkRow } from '@/components/common/link-row';
@@ -15,9 +15,9 @@ export function AnnouncementShortcut() {
   return (
     <View className="rounded-xl border-2 border-primary bg-card px-4">
       <LinkRow
-        icon={Send}
+        icon={Megaphone}
         label={t('status.title')}
-        detail={`${t(`status.heading.${stageOf(current)}`)} · ${current.department.name}`}
+        detail={`${t(`status.heading.${stageOf(current)}`)}\n${current.department.name}`}
         onPress={() => router.navigate('/announcement')}
       />
     </View>

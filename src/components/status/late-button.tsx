@@ -5,12 +5,15 @@ import { Callout } from '@/components/common/callout';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { useStored } from '@/hooks/use-stored';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { formatDuration } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
 const CHOICES_MINUTES = [10, 20, 30, 45, 60, 90, 120, 180];
+const MIN_CHOICE_WIDTH = 120;
 
 export function LateButton() {
+  const textScale = useTextScale();
   const delay = useStored('announcement', (state) => state.delay);
   const [phase, setPhase] = useState<'closed' | 'choosing' | 'sending' | 'sent' | 'failed'>(
     'closed'
@@ -42,7 +45,8 @@ export function LateButton() {
                   variant="outline"
                   label={formatDuration(minutes)}
                   onPress={() => choose(minutes)}
-                  className="min-w-[45%] grow"
+                  className="grow"
+                  style={{ flexBasis: MIN_CHOICE_WIDTH * textScale }}
                 />
               ))}
             </ButtonRow>

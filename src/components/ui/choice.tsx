@@ -1,8 +1,13 @@
 import { View } from 'react-native';
 
+import { useTextScale } from '@/hooks/use-text-scale';
+
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { variants } from './variants';
+
+// Above this text scale, long words need the width of the radio indicator.
+const MAX_TEXT_SCALE_WITH_INDICATOR = 1.7;
 
 const choiceClasses = variants({
   base: 'min-h-16 flex-row items-center gap-3 rounded-xl border px-3 py-2.5',
@@ -19,6 +24,7 @@ interface ChoiceProps {
 }
 
 export function Choice({ label, detail, selected, onPress }: ChoiceProps) {
+  const showsIndicator = useTextScale() <= MAX_TEXT_SCALE_WITH_INDICATOR || selected;
   return (
     <Pressable
       role="radio"
@@ -26,9 +32,11 @@ export function Choice({ label, detail, selected, onPress }: ChoiceProps) {
       onPress={onPress}
       className={choiceClasses({ selected })}
     >
-      <View
-        className={`h-6 w-6 rounded-full ${selected ? 'border-[7px] border-primary' : 'border-2 border-outline'}`}
-      />
+      {showsIndicator ? (
+        <View
+          className={`h-6 w-6 rounded-full ${selected ? 'border-[7px] border-primary' : 'border-2 border-outline'}`}
+        />
+      ) : null}
       <View className="flex-1">
         <Text weight={detail ? 'strong' : 'regular'}>{label}</Text>
         {detail ? (

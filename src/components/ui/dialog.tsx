@@ -1,8 +1,11 @@
 import { type PropsWithChildren } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 
 import { Heading } from './heading';
+import { ScrollArea } from './scroll-area';
 import { Text } from './text';
+
+const CONTENT_STYLE = { gap: 12, padding: 16 };
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -25,11 +28,11 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
         onAccessibilityEscape={onClose}
       >
         <View className="max-h-full w-full max-w-[420px] overflow-hidden rounded-xl border border-border bg-card">
-          <ScrollView contentContainerClassName="gap-3 p-4">
+          <ScrollArea contentContainerStyle={CONTENT_STYLE}>
             <Heading size="lead">{title}</Heading>
             {message ? <Text>{message}</Text> : null}
             {children}
-          </ScrollView>
+          </ScrollArea>
         </View>
       </View>
     </Modal>

@@ -14,6 +14,8 @@ export function Progress({ label, share }: ProgressProps) {
   return (
     <Bar
       aria-label={label}
+      // gluestack sets aria-orientation, which is not allowed on role="progressbar".
+      aria-orientation={undefined}
       tabIndex={-1}
       value={Math.round(share * 100)}
       className="h-2 overflow-hidden rounded-full bg-border"

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/lib/i18n';
 import { PALETTES } from '@/lib/palette';
-import { TYPE_SCALE } from '@/lib/type-scale';
+import { INPUT_FONT } from '@/lib/type-scale';
 
 import { Heading } from './heading';
 import { Icon } from './icon';
@@ -74,8 +74,8 @@ export function Select<Value extends string>({
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="search"
-          maxFontSizeMultiplier={TYPE_SCALE.bar.maxScale}
-          className="min-h-12 min-w-0 flex-1 rounded-xl border border-outline bg-ground px-3 font-regular text-bar text-ink web:outline-2 web:outline-offset-1 web:outline-primary web:focus:outline"
+          maxFontSizeMultiplier={INPUT_FONT.maxScale}
+          className="min-h-12 min-w-0 flex-1 rounded-xl border border-outline bg-ground px-3 font-regular text-input text-ink web:outline-2 web:outline-offset-1 web:outline-primary web:focus:outline"
         />
       ) : (
         <Heading size="bar" weight="strong" className="flex-1">

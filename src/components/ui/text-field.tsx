@@ -1,14 +1,15 @@
 import { type Ref, useId } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { TYPE_SCALE } from '@/lib/type-scale';
+import { t } from '@/lib/i18n';
+import { INPUT_FONT } from '@/lib/type-scale';
 
 import { FieldError } from './field-error';
 import { Text } from './text';
 import { variants } from './variants';
 
 const inputClasses = variants({
-  base: 'rounded-xl bg-card px-3 py-3 font-regular text-body text-ink web:outline-2 web:outline-offset-1 web:outline-primary web:focus:outline',
+  base: 'rounded-xl bg-card px-3 py-3 font-regular text-input text-ink web:outline-2 web:outline-offset-1 web:outline-primary web:focus:outline',
   variants: {
     invalid: { true: 'border-2 border-caution', false: 'border border-outline' },
     multiline: { true: 'min-h-[104px] align-top', false: 'min-h-[52px]' },
@@ -38,8 +39,12 @@ export function TextField({ label, hint, error, multiline = false, ...props }: T
         aria-invalid={Boolean(error)}
         aria-describedby={described || undefined}
         accessibilityHint={error ?? hint}
-        maxFontSizeMultiplier={TYPE_SCALE.body.maxScale}
+        maxFontSizeMultiplier={INPUT_FONT.maxScale}
         multiline={multiline}
+        // The default label of the button above iOS number pads is in English.
+        inputAccessoryViewButtonLabel={t(
+          props.returnKeyType === 'next' ? 'common.next' : 'common.ok'
+        )}
         className={inputClasses({ invalid: Boolean(error), multiline })}
         {...props}
       />
