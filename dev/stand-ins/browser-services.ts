@@ -20,6 +20,11 @@ function area(prefix: string) {
   };
 }
 
+async function isServerReachable(): Promise<boolean> {
+  const response = await fetch('/api/health').catch(() => null);
+  return response?.status === 200;
+}
+
 const network: Network = {
   watch(listener) {
     const report = () => listener(navigator.onLine);
@@ -27,6 +32,8 @@ const network: Network = {
     window.addEventListener('online', report, { signal: watching.signal });
     window.addEventListener('offline', report, { signal: watching.signal });
     report();
+    // navigator.onLine is false on a computer with no network, even if localhost is reachable.
+    if (!navigator.onLine) void isServerReachable().then(listener);
     return () => watching.abort();
   },
 };
