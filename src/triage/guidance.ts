@@ -13,6 +13,7 @@ import {
   type Sign,
   suits,
   textFor,
+  UNDER_6,
 } from './content/define';
 import { FIRST_AID } from './content/first-aid';
 import { OPENING_SIGNS, VITAL } from './content/signs/vital';
@@ -29,18 +30,21 @@ function firstAidOf(signs: Sign[], complaint: Complaint | undefined, ageBand: Ag
   });
 }
 
-function linesOf({ line }: Pointers, patientType: PatientType): HelpLineId[] {
+function getHelpLines({ line }: Pointers, ageBand: AgeBand): HelpLineId[] {
   if (line !== 'distress') return line ? [line] : [];
-  return patientType === 'adult' ? ['distress', 'psychiatry'] : ['youth', 'distress'];
+  if (ageBand === 'adult') return ['distress', 'psychiatry'];
+  // Under 6 the caller in distress is the parent, whom the youth line does not serve.
+  if (UNDER_6.includes(ageBand)) return ['distress'];
+  return ['youth', 'distress'];
 }
 
 /** An assessment whose complaint no longer exists gets the general advice for its level. */
 export function guidanceFor(assessment: Assessment): Guidance {
-  const { ageBand, level, patientType } = assessment;
+  const { ageBand, level } = assessment;
   const complaint = findComplaint(assessment.complaintCode);
   const signs = recordedSigns(assessment);
   const pointers: Pointers[] = complaint ? [...signs, complaint] : signs;
-  const lines = pointers.flatMap((pointer) => linesOf(pointer, patientType));
+  const lines = pointers.flatMap((pointer) => getHelpLines(pointer, ageBand));
   if (level === 3) lines.push('onCall');
   const advice = adviceAt(level, complaint?.advice ?? GENERAL_ADVICE);
 

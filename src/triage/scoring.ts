@@ -1,7 +1,13 @@
 import { type Level } from '@/models/assessment';
 
 import { sentencesFor } from './content/define';
-import { type Facts, feverFrom, feverReason, painReason, RULES } from './content/rules';
+import {
+  type Facts,
+  formatFeverReason,
+  formatPainReason,
+  hasFeverAtLeast,
+  RULES,
+} from './content/rules';
 
 const CONSULT_TODAY_WEIGHT = 4;
 
@@ -18,9 +24,9 @@ function scoreOf(facts: Facts, consultToday: boolean): number {
   const weights =
     (consultToday ? CONSULT_TODAY_WEIGHT : 0) +
     (facts.pain >= 7 ? 1 : 0) +
-    (feverFrom(facts, 40) ? 2 : 0) +
+    (hasFeverAtLeast(facts, 40) ? 2 : 0) +
     facts.duration.weight;
-  return weights + (facts.pain >= 7 ? 3 : 0) + (feverFrom(facts, 39) ? 2 : 0);
+  return weights + (facts.pain >= 7 ? 3 : 0) + (hasFeverAtLeast(facts, 39) ? 2 : 0);
 }
 
 /** The level of a questionnaire that ran to its end, and the answers that decided it. */
@@ -34,12 +40,12 @@ export function grade(signs: Finding[], facts: Facts): { level: Level; reasons: 
 
   const { alwaysConsult = [] } = facts.complaint;
   const reasons = [...sentencesFor(alwaysConsult, facts.ageBand), ...textsAt(3, signs)];
-  // Duration and fever already have a weight: counted twice, they could add up to an emergency.
+  // Pain, duration and fever already have a weight: counted twice, they could reach level 2.
   if (scoreOf(facts, reasons.length > 0) < 4) reasons.push(...textsAt(3, ruled));
   const score = scoreOf(facts, reasons.length > 0);
   if (score < 4) return { level: 4, reasons: ['Aucun signe d’alerte dans vos réponses'] };
 
-  if (facts.pain >= 7) reasons.push(painReason(facts));
-  if (feverFrom(facts, 39)) reasons.push(feverReason(facts));
+  if (facts.pain >= 7) reasons.push(formatPainReason(facts));
+  if (hasFeverAtLeast(facts, 39)) reasons.push(formatFeverReason(facts));
   return { level: score >= 8 ? 2 : 3, reasons };
 }

@@ -48,4 +48,36 @@ export const DEPARTURES: [sign: string, why: string][] = [
     'Confusion, trouble de la parole, de la vue ou de l’équilibre, mal de tête brutal, nuque raide',
     'Non demandés aux âges où l’enfant ne peut ni les dire ni les montrer. Le tonus, le regard, le cri et la fontanelle les remplacent.',
   ],
+  [
+    'Gonflement soudain des lèvres',
+    'Niveau 1 pour tout motif, sauf si la lèvre elle-même a été cognée ou piquée. Une piqûre dans la bouche reste de niveau 1.',
+  ],
+  [
+    'Sang dans les selles du nourrisson',
+    'Niveau 2, sauf de simples traces sur une selle dure, qui évoquent une fissure : niveau 3 si elles reviennent à chaque selle.',
+  ],
+  [
+    'Somnolence qui empêche de rester éveillé',
+    'Décrite sous la question de la conscience, et non dans une liste.',
+  ],
+  [
+    'Poitrine lourde ou serrée avec essoufflement ; douleur de la poitrine avant 12 ans',
+    'Niveau 1 si elle est soudaine ou, dès 12 ans, si elle ne passe pas : toute crise d’asthme serre la poitrine. Les signes d’infarctus ne sont pas demandés avant 12 ans, ni la brûlure, l’angor connu et la douleur déjà passée avant 16 ans.',
+  ],
+  [
+    'Mal de ventre ou de dos avec douleur de la poitrine ou essoufflement',
+    'Niveau 1 si la poitrine serre, si elle fait soudain mal avec un manque d’air, ou si respirer est très difficile. Tel quel, ce signe ferait appeler le 144 pour un reflux ou une contracture.',
+  ],
+  [
+    'Mal de tête avec un œil rouge',
+    'Niveau 2 si l’œil est très douloureux, si la vue baisse ou avec des nausées, pour ne pas envoyer un rhume avec conjonctivite à l’hôpital.',
+  ],
+  [
+    'Mal de tête avec fièvre et éruption',
+    'Si la fièvre est forte : niveau 1 sous le motif du mal de tête, niveau 2 sous ceux de la fièvre, de la toux, de la peau et des piqûres. Les taches qui restent sous un verre sont de niveau 1 pour tout motif.',
+  ],
+  [
+    'Bruit à l’inspiration au repos ; jambe enflée avec essoufflement',
+    'Les sources donnent le niveau 1 ou 2 selon le motif. Le plus urgent est retenu.',
+  ],
 ];

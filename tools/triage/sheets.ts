@@ -11,11 +11,13 @@ import { conclude } from '@/triage/outcome';
 import { isBodyTemperature } from '@/triage/temperature';
 import { type Check, type Question } from '@/triage/types';
 
+const codeSchema = z.string().trim().toLowerCase();
+
 // Strict, since a misspelt `feverC` would otherwise be read as no fever.
 const sheetSchema = z.strictObject({
   id: z.string().min(1),
-  ageBand: z.enum(AGE_BANDS),
-  complaintCode: z.string(),
+  ageBand: codeSchema.pipe(z.enum(AGE_BANDS)),
+  complaintCode: codeSchema,
   answers: z.record(z.string(), z.union([z.boolean(), z.string()])).default({}),
   painScore: z.int().min(0).max(10).nullish(),
   durationHours: z.number().nonnegative().nullish(),

@@ -38,6 +38,11 @@ describe('guidance', () => {
     expect([assessment.level, guidanceFor(assessment).helpLines[0]]).toEqual([3, line]);
   });
 
+  it('does not offer the youth line to the exhausted parent of a baby', () => {
+    const assessment = assess('baby-unwell', '0-1', { yes: ['carer-exhausted'] });
+    expect(guidanceFor(assessment).helpLines).toEqual(['distress', 'onCall']);
+  });
+
   it.each([
     ['eye', [], 'ophthalmology'],
     ['pregnancy', [], 'maternity'],

@@ -61,6 +61,28 @@ describe('scoring', () => {
   });
 });
 
+describe('complaint thresholds', () => {
+  it.each([
+    [4, { pain: 4, duration: 'day' }],
+    [4, { pain: 5, duration: 'hours' }],
+    [3, { pain: 5, duration: 'day' }],
+  ])('gives level %i to belly pain with %j', (expectedLevel, answers) => {
+    expect(levelOf('belly-pain', 'adult', answers)).toBe(expectedLevel);
+  });
+
+  it.each([
+    [4, 'wound', 37.9],
+    [3, 'wound', 38],
+    [3, 'wound', 'hot'],
+    [4, 'vomiting', 38.9],
+    [4, 'vomiting', 'hot'],
+    [3, 'vomiting', 39],
+    [4, 'cough', 39],
+  ])('gives level %i to %s with the fever answer %s', (expectedLevel, complaintCode, fever) => {
+    expect(levelOf(complaintCode, 'adult', { fever })).toBe(expectedLevel);
+  });
+});
+
 describe('a serious condition, whichever complaint is picked', () => {
   it.each([
     [
@@ -74,7 +96,21 @@ describe('a serious condition, whichever complaint is picked', () => {
     ['chest-with-sweat', 'adult', ['chest-pain', 'belly-pain', 'vomiting', 'limb-pain', 'other']],
     ['thirst-and-breath', '6-11', ['diabetes', 'vomiting', 'urine', 'fatigue', 'other']],
     ['fever-after-tropics', 'adult', ['fever', 'cough', 'vomiting', 'headache', 'bite', 'other']],
-    ['battery-or-magnet', '1-5', ['swallowed-object', 'poison', 'ear', 'nose']],
+    [
+      'battery-or-magnet',
+      '1-5',
+      ['swallowed-object', 'poison', 'ear', 'nose', 'belly-pain', 'vomiting'],
+    ],
+    ['belly-after-surgery', 'adult', ['belly-pain', 'vomiting', 'bowel', 'other']],
+    ['fever-after-surgery', 'adult', ['fever', 'wound', 'limb-pain', 'urine', 'other']],
+    ['after-pregnancy-end', 'adult', ['belly-pain', 'gynaecology', 'fever']],
+    ['faint-and-blood-loss', 'adult', ['faint', 'bowel', 'belly-pain', 'gynaecology', 'other']],
+    ['dialysis-or-adrenal', 'adult', ['fatigue', 'faint', 'vomiting', 'palpitations', 'weakness']],
+    ['pressure-and-symptoms', 'adult', ['palpitations', 'headache', 'faint', 'other']],
+    ['lung-disease-flare', 'adult', ['cough', 'breathing']],
+    ['young-wheeze', '1-5', ['cough', 'breathing', 'allergy']],
+    ['smoke-inhaled', 'adult', ['burn', 'breathing', 'poison', 'accident']],
+    ['widespread-after-intake', '6-11', ['allergy', 'rash']],
   ])('catches %s at age %s', (sign, age, codes) => {
     expect(codes.filter((code) => levelOf(code, age, { yes: [sign] }) > 2)).toEqual([]);
   });

@@ -17,6 +17,11 @@ export const NO_FOOD = [
   only(FROM_1, 'Rien à manger ni à boire avant l’examen.'),
 ];
 
+export const UPRIGHT_POSITION = [
+  only(BABY, 'Surveillez la respiration de votre bébé, et que sa tête ne tombe pas en avant.'),
+  only(FROM_1, 'Le buste doit rester droit.'),
+];
+
 export const NO_NSAID = 'Pas d’ibuprofène ni d’aspirine sans avis médical.';
 export const COLD_PACK = 'Appliquez du froid dans un linge, quelques minutes à la fois.';
 

@@ -142,7 +142,7 @@ export const FIRST_AID: Record<FirstAidId, [title: string, ...steps: Prose[]]> =
   ],
   tooth: [
     'Sauvez la dent',
-    'Tenez-la par la couronne, sans la frotter, et mettez-la dans du lait.',
+    'Si elle est tombée, mettez-la dans du lait, sans la frotter ni toucher la racine.',
     'Un dentiste doit la replacer dans l’heure.',
   ],
   bite: ['Lavez la morsure', 'Lavez 15 minutes à l’eau et au savon.', 'Désinfectez, puis couvrez.'],

@@ -25,19 +25,20 @@ interface Rule {
   reason: (facts: Facts) => string;
 }
 
-export const feverFrom = ({ feverC }: Facts, limit: number) =>
+export const hasFeverAtLeast = ({ feverC }: Facts, limit: number) =>
   feverC !== undefined && feverC >= limit;
-const colderThan = ({ feverC }: Facts, limit: number) => feverC !== undefined && feverC < limit;
-const feverish = (facts: Facts) => facts.feelsHot || feverFrom(facts, 38);
+const hasTemperatureBelow = ({ feverC }: Facts, limit: number) =>
+  feverC !== undefined && feverC < limit;
+const hasFever = (facts: Facts) => facts.feelsHot || hasFeverAtLeast(facts, 38);
 
 function reachesComplaintFeverThreshold(facts: Facts): boolean {
   const threshold = facts.complaint.consultFromFeverC ?? Infinity;
-  return threshold === 38 ? feverish(facts) : feverFrom(facts, threshold);
+  return threshold === 38 ? hasFever(facts) : hasFeverAtLeast(facts, threshold);
 }
 
-export const painReason = ({ pain }: Facts) => `Douleur forte, à ${pain} sur 10`;
+export const formatPainReason = ({ pain }: Facts) => `Douleur forte, à ${pain} sur 10`;
 
-export function feverReason({ feverC }: Facts): string {
+export function formatFeverReason({ feverC }: Facts): string {
   if (feverC === undefined) return 'Fièvre probable';
   return `${feverC >= 38 ? 'Fièvre' : 'Température basse,'} à ${temperatureText(feverC)}`;
 }
@@ -49,49 +50,49 @@ export const RULES: readonly Rule[] = [
     description: 'Douleur à 9 ou 10',
     source: 'product',
     applies: ({ pain }) => pain >= 9,
-    reason: painReason,
+    reason: formatPainReason,
   },
   {
     level: 2,
     description: 'Avant 1 an : 38 °C ou plus, ou corps chaud sans mesure',
     source: 'product',
-    applies: (facts) => facts.ageBand === '0-1' && feverish(facts),
-    reason: (facts) => `${feverReason(facts)} avant l’âge d’un an`,
+    applies: (facts) => facts.ageBand === '0-1' && hasFever(facts),
+    reason: (facts) => `${formatFeverReason(facts)} avant l’âge d’un an`,
   },
   {
     level: 2,
     description: 'Dès 1 an : 41 °C ou plus',
     source: 'product',
-    applies: (facts) => facts.ageBand !== '0-1' && feverFrom(facts, 41),
-    reason: feverReason,
+    applies: (facts) => facts.ageBand !== '0-1' && hasFeverAtLeast(facts, 41),
+    reason: formatFeverReason,
   },
   {
     level: 2,
     description: 'Avant 6 ans : moins de 36 °C',
     source: 'under5',
-    applies: (facts) => UNDER_6.includes(facts.ageBand) && colderThan(facts, 36),
-    reason: feverReason,
+    applies: (facts) => UNDER_6.includes(facts.ageBand) && hasTemperatureBelow(facts, 36),
+    reason: formatFeverReason,
   },
   {
     level: 2,
     description: 'Dès 6 ans : moins de 35 °C',
     source: 'unverified',
-    applies: (facts) => !UNDER_6.includes(facts.ageBand) && colderThan(facts, 35),
-    reason: feverReason,
+    applies: (facts) => !UNDER_6.includes(facts.ageBand) && hasTemperatureBelow(facts, 35),
+    reason: formatFeverReason,
   },
   {
     level: 2,
     description: 'Défenses affaiblies : 38 °C ou plus, ou corps chaud',
     source: 'chemo',
-    applies: (facts) => facts.has('weak-immunity') && feverish(facts),
-    reason: (facts) => `${feverReason(facts)} avec des défenses affaiblies`,
+    applies: (facts) => facts.has('weak-immunity') && hasFever(facts),
+    reason: (facts) => `${formatFeverReason(facts)} avec des défenses affaiblies`,
   },
   {
     level: 2,
     description: 'Grossesse ou suites de couches : 38 °C ou plus, ou corps chaud',
     source: 'maternal',
-    applies: (facts) => facts.has('pregnant') && feverish(facts),
-    reason: (facts) => `${feverReason(facts)} pendant la grossesse ou après l’accouchement`,
+    applies: (facts) => facts.has('pregnant') && hasFever(facts),
+    reason: (facts) => `${formatFeverReason(facts)} pendant la grossesse ou après l’accouchement`,
   },
   {
     level: 3,
@@ -100,14 +101,14 @@ export const RULES: readonly Rule[] = [
     source: 'nhs/flu',
     applies: (facts) =>
       (facts.has('over-65') || facts.has('over-75') || facts.has('chronic-illness')) &&
-      feverish(facts),
+      hasFever(facts),
     reason: () => 'Fièvre chez une personne âgée ou atteinte d’une maladie chronique',
   },
   {
     level: 3,
     description: '38 °C ou plus, ou corps chaud, après 3 jours de maladie ou plus',
     source: 'nhs/common-cold',
-    applies: (facts) => feverish(facts) && facts.duration.fromHours >= 72,
+    applies: (facts) => hasFever(facts) && facts.duration.fromHours >= 72,
     reason: () => 'Fièvre présente après 3 jours de maladie',
   },
   {

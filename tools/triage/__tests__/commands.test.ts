@@ -35,6 +35,11 @@ describe('replay', () => {
     expect(replaySheets(sheet(fields))[0].level).toBe(level);
   });
 
+  it('ignores letter case and surrounding spaces in ageBand and complaintCode', () => {
+    const results = replaySheets(sheet({ ageBand: ' Adult', complaintCode: 'SORE-THROAT ' }));
+    expect(results).toEqual(replaySheets(sheet()));
+  });
+
   it('reads a byte-order mark, Windows line ends and empty lines', () => {
     expect(
       replaySheets(`\ufeff${sheet()}\r\n\r\n${sheet({ id: 'b' })}\r\n`).map(({ id }) => id)

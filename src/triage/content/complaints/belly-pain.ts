@@ -78,6 +78,7 @@ export const bellyPain: Complaint = {
     care: [DRINK, only(FROM_1, 'Prévoyez du repos et des repas légers.'), RELIEF],
     avoid: [NO_NSAID, 'Pas de laxatif tant que le ventre fait mal.'],
     emergencyIf: 'La douleur devient forte ou se fixe en bas à droite, ou le ventre durcit.',
-    consultIf: 'La douleur augmente, dure encore 2 jours ou s’accompagne de fièvre.',
+    consultIf:
+      'La douleur augmente, devient continue, revient encore après 2 jours ou s’accompagne de fièvre.',
   },
 };

@@ -1,3 +1,4 @@
+import { UPRIGHT_POSITION } from '../care';
 import { BABY, type Complaint, FROM_1, FROM_12, only, sign } from '../define';
 import { CHEST } from '../signs/chest';
 import { GENERAL } from '../signs/general';
@@ -47,7 +48,7 @@ export const breathing: Complaint = {
   situations: { 'under-3-months': 2, pregnant: 2, 'weak-immunity': 2 },
   advice: {
     prepare: 'Notez les sprays ou traitements déjà pris, avec l’heure.',
-    onTheWay: 'Le buste doit rester droit. Suivez le plan de crise s’il y en a un.',
+    onTheWay: [UPRIGHT_POSITION, 'Suivez le plan de crise s’il y en a un.'],
     avoidUrgent: 'Ni effort, ni fumée, ni calmant ou sirop contre la toux.',
     callIf: 'Le souffle manque de plus en plus, les lèvres bleuissent ou une somnolence apparaît.',
     care: [

@@ -49,7 +49,8 @@ export const burn: Complaint = {
   situations: { 'under-3-months': 2, 'weak-immunity': 3, 'chronic-illness': 3, 'over-75': 3 },
   advice: {
     prepare: 'Notez l’heure et la cause de la brûlure.',
-    onTheWay: 'Une fois la brûlure refroidie, posez dessus un film alimentaire, sans serrer.',
+    onTheWay:
+      'Une fois la brûlure refroidie, posez dessus un film alimentaire, sans serrer et jamais sur le visage.',
     avoidUrgent: 'Ni glace, ni crème, ni corps gras. N’arrachez pas ce qui colle.',
     callIf: 'La voix change, respirer devient difficile ou un malaise survient.',
     care: ['Protégez la peau avec un pansement qui ne colle pas.', DRINK, RELIEF],

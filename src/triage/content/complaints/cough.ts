@@ -1,5 +1,15 @@
-import { DRINK, RELIEF } from '../care';
-import { CHILD, type Complaint, FROM_1, FROM_12, only, sign, UNDER_12 } from '../define';
+import { DRINK, RELIEF, UPRIGHT_POSITION } from '../care';
+import {
+  BABY,
+  CHILD,
+  type Complaint,
+  FROM_1,
+  FROM_12,
+  only,
+  sign,
+  UNDER_6,
+  UNDER_12,
+} from '../define';
 import { CHEST } from '../signs/chest';
 import { GENERAL } from '../signs/general';
 import { NERVES } from '../signs/nerves';
@@ -57,10 +67,7 @@ export const cough: Complaint = {
   situations: { pregnant: 3, 'weak-immunity': 3, 'chronic-illness': 3, 'over-65': 4 },
   advice: {
     prepare: 'Notez depuis quand la toux dure et les températures mesurées.',
-    onTheWay: [
-      'Le buste doit rester droit.',
-      only(FROM_12, 'Prévoyez un masque pour la salle d’attente.'),
-    ],
+    onTheWay: [UPRIGHT_POSITION, only(FROM_12, 'Prévoyez un masque pour la salle d’attente.')],
     avoidUrgent: 'Ni sirop contre la toux, ni calmant, ni fumée.',
     callIf: 'Respirer devient très difficile ou les lèvres bleuissent.',
     care: [
@@ -72,8 +79,12 @@ export const cough: Complaint = {
     avoid: [
       'Ni fumée, ni antibiotique sans ordonnance.',
       only(UNDER_12, 'Pas de sirop contre la toux, de décongestionnant ni d’huile essentielle.'),
+      only(BABY, 'Jamais de miel avant un an.'),
     ],
     emergencyIf: 'La respiration devient rapide ou difficile, ou la toux ramène du sang.',
-    consultIf: 'Le souffle raccourcit, une fièvre s’installe ou la toux dépasse 3 semaines.',
+    consultIf: [
+      'Le souffle raccourcit, une fièvre s’installe ou la toux dépasse 3 semaines.',
+      only(UNDER_6, 'Votre enfant boit moins ou semble avoir mal à une oreille.'),
+    ],
   },
 };

@@ -38,14 +38,21 @@ export const distress: Complaint = {
       only(ADULT, 'Prévenez une personne de confiance. Le 143 vous écoute en attendant.'),
       only(CHILD, 'Restez avec votre enfant. Le 147 l’écoute à toute heure.'),
     ],
-    avoidUrgent: 'Pas d’isolement, d’alcool, de drogue ni de calmant non prescrit.',
+    avoidUrgent: [
+      only(ADULT, 'Pas d’isolement, d’alcool, de drogue ni de calmant non prescrit.'),
+      only(CHILD, 'Ne laissez pas votre enfant seul et ne lui donnez aucun calmant non prescrit.'),
+    ],
     callIf: 'Un passage à l’acte semble proche, ou quelqu’un est en danger.',
     care: [
       only(ADULT, 'Parlez à une personne de confiance ou au 143, jour et nuit.'),
       only(CHILD, 'Écoutez votre enfant sans juger. Il peut appeler le 147, jour et nuit.'),
       'Expirer lentement aide à calmer l’angoisse.',
     ],
-    avoid: 'Évitez l’isolement, l’alcool et les drogues. N’arrêtez pas un traitement d’un coup.',
+    avoid: [
+      only(ADULT, 'Évitez l’isolement, l’alcool et les drogues.'),
+      only(CHILD, 'Ne minimisez pas ce que dit votre enfant et ne le laissez pas s’isoler.'),
+      'N’arrêtez pas un traitement d’un coup.',
+    ],
     emergencyIf: 'Des idées de suicide apparaissent, ou la situation devient intenable.',
   },
 };

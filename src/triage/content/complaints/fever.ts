@@ -1,5 +1,5 @@
 import { DRINK, NO_NSAID, RELIEF } from '../care';
-import { ADULT, BABY, CHILD, type Complaint, FROM_1, FROM_12, only, sign } from '../define';
+import { ADULT, CHILD, type Complaint, FROM_1, FROM_12, only, sign } from '../define';
 import { CHEST } from '../signs/chest';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
@@ -94,8 +94,8 @@ export const fever: Complaint = {
     emergencyIf:
       'Boire devient impossible ou l’état se dégrade. Nuque raide ou taches violettes : appelez le 144.',
     consultIf: [
-      only(BABY, 'Votre enfant boit moins.'),
-      only(FROM_1, 'La fièvre dure plus de 3 jours, atteint 40 °C ou un nouveau signe apparaît.'),
+      only(CHILD, 'Votre enfant boit moins, ou reste abattu quand la fièvre baisse.'),
+      only(FROM_1, 'La fièvre dure 3 jours, atteint 40 °C ou un nouveau signe apparaît.'),
     ],
   },
 };

@@ -52,7 +52,7 @@ export const gynaecology: Complaint = {
     avoidUrgent: [NO_FOOD, NO_NSAID],
     callIf: 'Un malaise ou une grande pâleur survient, ou le sang coule à flots.',
     care: [
-      'Une bouillotte soulage les règles. Pour une irritation : toilette à l’eau et coton. En cas de retard, faites un test de grossesse.',
+      'Une bouillotte soulage les règles. Pour une irritation : toilette à l’eau et coton. En cas de retard, un test de grossesse s’impose.',
       RELIEF,
     ],
     avoid: 'Ni douche vaginale, ni savon parfumé, ni aspirine.',

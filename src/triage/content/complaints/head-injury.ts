@@ -1,5 +1,5 @@
 import { COLD_PACK, NO_NSAID, RELIEF } from '../care';
-import { ADULT, BABY, type Complaint, FROM_1, FROM_6, FROM_12, only, sign } from '../define';
+import { ADULT, BABY, CHILD, type Complaint, FROM_1, FROM_6, FROM_12, only, sign } from '../define';
 import { HARM } from '../signs/harm';
 import { INJURY } from '../signs/injury';
 import { NERVES } from '../signs/nerves';
@@ -55,7 +55,15 @@ export const headInjury: Complaint = {
     onTheWay: 'Quelqu’un doit surveiller l’état d’éveil pendant tout le trajet.',
     avoidUrgent: [NO_NSAID, 'Aucun calmant.'],
     callIf: 'Une somnolence, des convulsions ou une faiblesse apparaissent.',
-    care: [COLD_PACK, 'Un adulte doit rester sur place pendant 24 heures.', RELIEF],
+    care: [
+      COLD_PACK,
+      'Un adulte doit rester sur place pendant 24 heures.',
+      only(
+        CHILD,
+        'Votre enfant peut dormir : vérifiez de temps en temps qu’il réagit normalement.'
+      ),
+      RELIEF,
+    ],
     avoid: [
       NO_NSAID,
       only(FROM_6, 'Pas de sport et peu d’écrans pendant 2 jours.'),

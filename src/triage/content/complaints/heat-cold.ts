@@ -1,5 +1,5 @@
 import { DRINK } from '../care';
-import { type Complaint, sign } from '../define';
+import { ADULT, type Complaint, only, sign } from '../define';
 import { CHEST } from '../signs/chest';
 import { GUT } from '../signs/digestive';
 import { GENERAL } from '../signs/general';
@@ -52,7 +52,10 @@ export const heatCold: Complaint = {
   advice: {
     prepare: 'Notez la durée de l’exposition à la chaleur ou au froid.',
     onTheWay: 'Continuez à rafraîchir ou à réchauffer doucement pendant le trajet.',
-    avoidUrgent: 'Ni alcool ni médicament contre la fièvre. Ne frottez pas une peau gelée.',
+    avoidUrgent: [
+      'Pas de médicament contre la fièvre. Ne frottez pas une peau gelée.',
+      only(ADULT, 'Pas d’alcool.'),
+    ],
     callIf: 'Une confusion, une somnolence ou des convulsions apparaissent.',
     care: [
       'Après la chaleur : repos au frais et linges humides. Après le froid : habits secs et couverture.',

@@ -48,7 +48,7 @@ export const limbInjury: Complaint = {
   alwaysConsult: only(BABY, 'Avant un an, tout membre blessé doit être examiné'),
   situations: { 'under-3-months': 2, 'blood-thinner': 3, 'over-75': 3 },
   advice: {
-    prepare: 'Ôtez bagues et bracelets du membre blessé avant qu’il enfle.',
+    prepare: 'Ôtez ce qui serre le membre blessé (bague, bracelet, montre) avant qu’il enfle.',
     onTheWay: ['Calez le membre tel qu’il est.', COLD_PACK],
     avoidUrgent: ['N’essayez pas de redresser le membre.', NO_FOOD],
     callIf: 'Un malaise survient ou la douleur empêche tout déplacement.',

@@ -1,4 +1,4 @@
-import { type Complaint, FROM_1, sign } from '../define';
+import { CHILD, type Complaint, FROM_1, only, sign } from '../define';
 import { CHEST } from '../signs/chest';
 import { HARM } from '../signs/harm';
 import { NERVES } from '../signs/nerves';
@@ -56,7 +56,10 @@ export const poison: Complaint = {
     avoidUrgent: 'Ne faites pas vomir. Ni lait ni remède maison.',
     callIf: 'Une somnolence, des convulsions ou une peine à respirer apparaissent.',
     contact: 'Appelez Tox Info au 145 maintenant, et suivez ses consignes.',
-    care: 'Ayez sous la main l’emballage, la quantité, l’heure et le poids de la personne.',
+    care: [
+      'Ayez sous la main l’emballage, la quantité et l’heure.',
+      only(CHILD, 'Le 145 demandera aussi le poids de votre enfant.'),
+    ],
     avoid: 'N’attendez pas les symptômes. Ne faites pas vomir et ne donnez pas de lait.',
     emergencyIf: 'Le 145 vous le demande, ou un symptôme apparaît.',
   },

@@ -1,4 +1,4 @@
-import { NO_FOOD } from '../care';
+import { NO_FOOD, UPRIGHT_POSITION } from '../care';
 import { type Complaint, FROM_1, sign } from '../define';
 import { CHEST } from '../signs/chest';
 import { GUT } from '../signs/digestive';
@@ -26,7 +26,7 @@ export const swallowedObject: Complaint = {
   situations: { 'under-3-months': 2 },
   advice: {
     prepare: 'Notez l’heure et, si possible, trouvez un objet identique.',
-    onTheWay: 'Le buste doit rester droit. Laissez tousser.',
+    onTheWay: [UPRIGHT_POSITION, 'Laissez tousser.'],
     avoidUrgent: ['Ne faites pas vomir et ne cherchez pas l’objet avec les doigts.', NO_FOOD],
     callIf: 'La respiration devient bruyante ou difficile, ou du sang est vomi.',
     care: 'Notez la taille et la matière de l’objet. Les repas peuvent rester habituels.',

@@ -99,6 +99,6 @@ export const vomiting: Complaint = {
     emergencyIf:
       'Il n’y a plus d’urine pendant 12 heures, le ventre fait très mal ou l’abattement grandit.',
     consultIf:
-      'Les boissons ne restent pas, du sang apparaît, ou les vomissements dépassent 2 jours ou la diarrhée 7 jours.',
+      'Les boissons ne restent pas, les urines se font rares, du sang apparaît, ou les vomissements dépassent 2 jours ou la diarrhée 7 jours.',
   },
 };
