@@ -18,6 +18,7 @@ export function readTypedDate(typed: string): Reading {
     foldText(typed)
       .trim()
       .replace(/^(\d\d)(\d\d)(\d\d|\d{4})$/, '$1.$2.$3')
+      .replace(/^le /, '')
       .replace(/^1er/, '1')
       .match(/\d+|[a-z]+/g) ?? [];
   if (parts.length !== 3) return { problem: 'date_unreadable' };
