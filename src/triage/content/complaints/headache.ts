@@ -58,7 +58,7 @@ export const headache: Complaint = {
     }),
     SKIN.tick,
   ],
-  consultAfterDays: 7,
+  consultAfterDays: 2,
   consultFromFeverC: 39,
   situations: { pregnant: 3, 'weak-immunity': 3, 'blood-thinner': 3, 'over-75': 3 },
   advice: {
@@ -70,6 +70,6 @@ export const headache: Complaint = {
     avoid: 'Évitez les écrans, les repas sautés et les antidouleurs plus de 3 jours de suite.',
     emergencyIf:
       'La douleur ne cesse d’augmenter. Si elle explose ou si la nuque se raidit, appelez le 144.',
-    consultIf: 'Le mal de tête dure encore 3 jours, revient souvent ou fait vomir.',
+    consultIf: 'Le mal de tête dure 3 jours, revient souvent ou fait vomir.',
   },
 };
