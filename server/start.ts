@@ -12,7 +12,6 @@ import { type LogStream } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { startDelivery } from './intake/delivery';
 import { serveHospitalNotices } from './intake/routes';
-import { limitRequestRate } from './limits/request-rate';
 import { serveOccupancy } from './occupancy/routes';
 import { serveHealth } from './operations/health';
 import { createMetrics } from './operations/metrics';
@@ -36,7 +35,7 @@ export async function startServer(
 ) {
   await withMigratedDatabase(settings.DATABASE_URL, async () => undefined);
 
-  const app = createApp(settings, logStream);
+  const app = await createApp(settings, logStream);
   const database = openDatabase(settings.DATABASE_URL, {
     max: settings.DATABASE_POOL_SIZE,
     statement_timeout: STATEMENT_TIMEOUT_MS,
@@ -53,7 +52,6 @@ export async function startServer(
   }
 
   try {
-    await limitRequestRate(app, settings.REQUESTS_PER_MINUTE_PER_ADDRESS);
     await serveOpenApi(app);
     const board = await serveBoard(app, context);
     const metricsUrl = await serveMetrics(app, context, board);

@@ -11,8 +11,8 @@ import { type AnnouncementRow } from '../database/tables';
 import { type Caller } from '../http/credentials';
 import { ProblemError } from '../http/problem';
 import { isAccepting } from '../intake/stall';
-import { type Quota, refuseOverQuota, spendQuotas } from '../limits/quota';
 import { findNotice, noSuchNotice } from './announcements';
+import { type InsertNotice } from './insert';
 import { generateReference } from './reference';
 import { toStatus } from './status';
 
@@ -38,43 +38,6 @@ function newRow(request: AnnouncementRequest, secretHash: Buffer, now: number): 
     received_at: null,
     ended_at: null,
   };
-}
-
-/** Checks the department, stores the notice, queues its message and counts it, in one statement. */
-async function insert(context: Context, row: AnnouncementRow, sender: string): Promise<boolean> {
-  const { db, pool, settings } = context;
-  const quotas: Quota[] = [
-    {
-      key: `notices:${row.install_id}`,
-      allowed: settings.NOTICES_PER_HOUR_PER_INSTALL,
-      wording: 'notices an hour from one install',
-    },
-    {
-      key: `notices:${sender}`,
-      allowed: settings.NOTICES_PER_HOUR_PER_ADDRESS,
-      wording: 'notices an hour from one address',
-    },
-  ];
-  const statement = sql`
-    WITH created AS (
-      INSERT INTO announcements (id, client_id, secret_hash, reference, department_id, install_id,
-        details, state, revision, sent_at, expected_at, expires_at)
-      SELECT ${row.id}, ${row.client_id}, ${row.secret_hash}, ${row.reference}, id,
-        ${row.install_id}, ${row.details}, ${row.state}, ${row.revision}, ${row.sent_at},
-        ${row.expected_at}, ${row.expires_at}
-      FROM departments
-      WHERE id = ${row.department_id} AND ${isAccepting(context)}
-        AND NOT EXISTS (SELECT FROM retired_references WHERE reference = ${row.reference})
-      ON CONFLICT DO NOTHING
-      RETURNING id, revision, department_id, expected_at, sent_at
-    ), spent AS (${spendQuotas(quotas, row.sent_at.getTime())})
-    INSERT INTO outbox (announcement_id, revision, department_id, expected_at, created_at,
-      next_attempt_at, kind, sender)
-    SELECT created.*, sent_at, 'notice', ${sender} FROM created`.compile(db);
-  const { rowCount } = await pool
-    .query({ name: 'accept-notice', text: statement.sql, values: [...statement.parameters] })
-    .catch((error) => refuseOverQuota(context, quotas, error));
-  return rowCount === 1;
 }
 
 async function refuseIfBlocked(context: Context, request: AnnouncementRequest): Promise<void> {
@@ -114,14 +77,19 @@ async function findRepeated(context: Context, clientId: string, secretHash: Buff
 }
 
 /** A repeat gets the stored notice, ahead of any reason to refuse a new one. */
-export async function acceptNotice(context: Context, request: AnnouncementRequest, caller: Caller) {
+export async function acceptNotice(
+  context: Context,
+  insertNotice: InsertNotice,
+  request: AnnouncementRequest,
+  caller: Caller
+) {
   const { birthDate, patientType, summary } = request;
   const today = genevaClock(context.now()).date;
   const fault = birthDateProblem(birthDate, today, { patientType, ageBand: summary?.ageBand });
 
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {
     const row = newRow(request, caller.secretHash, context.now());
-    if (!fault && (await insert(context, row, caller.sender))) {
+    if (!fault && (await insertNotice(row, caller.sender))) {
       return { created: true, status: toStatus({ ...row, delivery: 'pending' }) };
     }
     const repeated = await findRepeated(context, request.id, caller.secretHash);

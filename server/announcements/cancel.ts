@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import { type Context } from '../context';
 import { type Caller } from '../http/credentials';
-import { type Quota, refuseOverQuota, spendQuotas } from '../limits/quota';
+import { type Quota, refuseOverQuota, selectQuotas, spendQuotas } from '../limits/quota';
 import { changeNotice, noSuchNotice } from './announcements';
 import { onEvent } from './changes';
 import { isUuid, ofPhone, withId } from './lookup';
@@ -16,7 +16,7 @@ async function rememberCancel(context: Context, clientId: string, caller: Caller
   const quota: Quota = {
     key: `cancels:${caller.sender}`,
     allowed: context.settings.EARLY_CANCELS_PER_HOUR_PER_ADDRESS,
-    wording: 'cancels of unknown notices an hour from one address',
+    description: 'cancels of unknown notices an hour from one address',
   };
   await sql`
     WITH created AS (
@@ -28,8 +28,8 @@ async function rememberCancel(context: Context, clientId: string, caller: Caller
         SELECT FROM announcements WHERE ${withId(clientId)} AND department_id IS NOT NULL
       )
       ON CONFLICT (client_id, secret_hash) DO NOTHING
-      RETURNING id
-    ) ${spendQuotas([quota], now.getTime())}`
+      RETURNING ${selectQuotas([quota])}
+    ) ${spendQuotas(now.getTime())}`
     .execute(context.db)
     .catch((error) => refuseOverQuota(context, [quota], error));
 }

@@ -14,6 +14,7 @@ import { acceptNotice } from './accept';
 import { changeNotice, readStatus } from './announcements';
 import { cancelNotice } from './cancel';
 import { arriveIn } from './changes';
+import { createNoticeInserter } from './insert';
 import { ofPhone } from './lookup';
 
 // A repeat or a cancel is never refused for rate. Quotas bound what these two calls can store.
@@ -31,6 +32,8 @@ export function serveAnnouncements(
   context: Context,
   deliverTo: (departmentId: string) => void
 ): void {
+  const insertNotice = createNoticeInserter(context);
+
   app.post(
     '/announcements',
     {
@@ -43,7 +46,8 @@ export function serveAnnouncements(
       },
     },
     async (request, reply) => {
-      const { created, status } = await acceptNotice(context, request.body, callerOf(request));
+      const caller = callerOf(request);
+      const { created, status } = await acceptNotice(context, insertNotice, request.body, caller);
       if (created) deliverTo(request.body.departmentId);
       reply.code(created ? 201 : 200);
       return status;

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { type Context } from '../context';
 import { type Caller } from '../http/credentials';
 import { ProblemError } from '../http/problem';
-import { type Quota, refuseOverQuota, spendQuotas } from '../limits/quota';
+import { type Quota, refuseOverQuota, selectQuotas, spendQuotas } from '../limits/quota';
 
 const TOKEN_KEPT_MS = 90 * DAY_MS;
 
@@ -21,15 +21,15 @@ export async function saveDevice(
   const quota: Quota = {
     key: `devices:${sender}`,
     allowed: settings.DEVICES_PER_HOUR_PER_ADDRESS,
-    wording: 'new devices an hour from one address',
+    description: 'new devices an hour from one address',
   };
   const token = { push_token: pushToken, updated_at: new Date(now()) };
   const insert = db
     .insertInto('devices')
     .values({ install_id: installId, secret_hash: secretHash, ...token })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('install_id');
-  await sql`WITH created AS (${insert}) ${spendQuotas([quota], now())}`
+    .returning(selectQuotas([quota]));
+  await sql`WITH created AS (${insert}) ${spendQuotas(now())}`
     .execute(db)
     .catch((error) => refuseOverQuota(context, [quota], error));
   await db

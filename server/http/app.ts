@@ -1,6 +1,7 @@
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { limitRequestRate } from '../limits/request-rate';
 import { type Settings } from '../settings';
 import { refuseBrokenHttp, replyWithProblem } from './errors';
 import { loggingOptions, type LogStream } from './logging';
@@ -14,8 +15,8 @@ const SECURITY_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-/** Fastify with this server's manners, and no route yet. */
-export function createApp(settings: Settings, logStream?: LogStream) {
+/** A Fastify instance with validation, error handling, headers and limits, and no routes. */
+export async function createApp(settings: Settings, logStream?: LogStream) {
   const app = Fastify({
     ...loggingOptions(settings.LOG_LEVEL, logStream),
     bodyLimit: settings.BODY_LIMIT_BYTES,
@@ -30,9 +31,6 @@ export function createApp(settings: Settings, logStream?: LogStream) {
   // Reply schemas type the handlers and feed OpenAPI. Stored data is not judged again on its way out.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(replyWithProblem);
-  app.setNotFoundHandler(() => {
-    throw new ProblemError('not_found', 'No such call. /openapi.json lists them.');
-  });
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(SECURITY_HEADERS);
     // Many clients label even an absent body, which Fastify would then refuse to parse.
@@ -43,7 +41,11 @@ export function createApp(settings: Settings, logStream?: LogStream) {
     done();
   });
   app.removeContentTypeParser('text/plain');
+  await limitRequestRate(app, settings.REQUESTS_PER_MINUTE_PER_ADDRESS);
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, () => {
+    throw new ProblemError('not_found', 'No such call. /openapi.json lists them.');
+  });
   return app;
 }
 
-export type App = ReturnType<typeof createApp>;
+export type App = Awaited<ReturnType<typeof createApp>>;

@@ -13,6 +13,7 @@ interface Attempt {
   outcome: 'delivered' | outbox.Failure;
 }
 
+const wasDelivered = ({ outcome }: Attempt) => outcome === 'delivered';
 const wasAnswered = ({ outcome }: Attempt) => outcome === 'delivered' || outcome === 'refused';
 
 /** Carries one department's messages to its hospital, so that a slow hospital delays no other. */
@@ -50,14 +51,9 @@ export function startCourier(context: Context, departmentId: string, sender: Sen
   }
 
   async function record(transaction: Database, attempts: Attempt[]): Promise<void> {
-    const delivered = attempts.filter(({ outcome }) => outcome === 'delivered');
-    await outbox.removeDelivered(
-      transaction,
-      delivered.map(({ message }) => message)
-    );
     if (attempts.some(wasAnswered)) {
-      await outbox.countSilencesAsRefusals(context, transaction, departmentId);
-      await markWorking(transaction, departmentId).execute();
+      const delivered = attempts.filter(wasDelivered).map(({ message }) => message);
+      await outbox.recordResponses(context, transaction, departmentId, delivered);
     }
     for (const { message, outcome } of attempts) {
       if (outcome === 'delivered') continue;
@@ -71,13 +67,19 @@ export function startCourier(context: Context, departmentId: string, sender: Sen
   async function deliverBatch(transaction: Database): Promise<boolean> {
     const startedAt = performance.now();
     const attempts: Attempt[] = [];
-    for (const message of await outbox.claimMessages(transaction, departmentId, now())) {
+    const claimed = await outbox.claimMessages(transaction, departmentId, now());
+    for (const message of claimed) {
       const attempt = { message, outcome: await send(message) };
       attempts.push(attempt);
       if (!wasAnswered(attempt) || performance.now() - startedAt > BATCH_TIME_MS) break;
     }
     await record(transaction, attempts);
-    return attempts.length > 0 && attempts.every(({ outcome }) => outcome !== 'unreachable');
+    // A delivered message that is not its notice's latest may have unblocked the next one.
+    const isDrained =
+      claimed.length < outbox.BATCH_SIZE &&
+      attempts.length === claimed.length &&
+      attempts.every((attempt) => wasDelivered(attempt) && attempt.message.isLatest);
+    return !isDrained && attempts.every(({ outcome }) => outcome !== 'unreachable');
   }
 
   const job = startJob({ name: `delivery to ${departmentId}`, log }, async () => {

@@ -2,17 +2,17 @@ import { type NotNull, type RawBuilder, sql } from 'kysely';
 
 import { type Context } from '../context';
 import { type Database } from '../database/connection';
+import { markWorking } from './stall';
 
-const BATCH = 32;
+export const BATCH_SIZE = 32;
 const MAX_BACKOFF_FACTOR = 15;
 
 /** A condition on `outbox`. A notice's next message waits until this one is gone or set aside. */
 export function isDue(now: number) {
   return sql<boolean>`NOT outbox.set_aside AND outbox.next_attempt_at <= ${new Date(now)}
-    AND NOT EXISTS (
-      SELECT FROM outbox AS earlier
-      WHERE earlier.announcement_id = outbox.announcement_id
-        AND earlier.revision < outbox.revision AND NOT earlier.set_aside
+    AND outbox.revision = (
+      SELECT min(revision) FILTER (WHERE NOT set_aside) FROM outbox AS sibling
+      WHERE sibling.announcement_id = outbox.announcement_id
     )`;
 }
 
@@ -24,11 +24,12 @@ export function claimMessages(transaction: Database, departmentId: string, now: 
     .select(['announcement_id as id', 'outbox.revision', 'attempts', 'sender'])
     .select(['kind', 'reference', 'state', 'details', 'outbox.department_id as departmentId'])
     .select(['created_at as createdAt', 'outbox.expected_at as expectedAt'])
+    .select(sql<boolean>`outbox.revision = announcements.revision`.as('isLatest'))
     .where('outbox.department_id', '=', departmentId)
     .where(isDue(now))
     .orderBy('attempts')
     .orderBy('next_attempt_at')
-    .limit(BATCH)
+    .limit(BATCH_SIZE)
     .forUpdate('outbox')
     .skipLocked()
     .$narrowType<{ details: NotNull }>()
@@ -38,6 +39,7 @@ export type Claimed = Awaited<ReturnType<typeof claimMessages>>[number];
 
 function isAmong(messages: Claimed[]) {
   const keys = messages.map(({ id, revision }) => sql`(${id}, ${revision})`);
+  if (keys.length === 0) return sql<boolean>`false`;
   return sql<boolean>`(announcement_id, revision) IN (${sql.join(keys)})`;
 }
 
@@ -47,11 +49,6 @@ export function unclaimed(departmentId: string, condition: RawBuilder<unknown>) 
     SELECT announcement_id, revision FROM outbox
     WHERE department_id = ${departmentId} AND NOT set_aside AND ${condition}
     FOR UPDATE SKIP LOCKED)`;
-}
-
-export async function removeDelivered(transaction: Database, messages: Claimed[]): Promise<void> {
-  if (messages.length > 0)
-    await transaction.deleteFrom('outbox').where(isAmong(messages)).execute();
 }
 
 /** With `unanswered` the hospital was within reach, so the fault may be its own or the message's. */
@@ -79,20 +76,27 @@ export async function postpone(
     .execute();
 }
 
-/** A hospital that answers one message has, in effect, refused those that it left unanswered. */
-export async function countSilencesAsRefusals(
+/**
+ * Deletes the `delivered` messages and marks the department as working. Since the hospital responds,
+ * each earlier timeout now counts as a rejection of its message.
+ */
+export async function recordResponses(
   { settings }: Context,
   transaction: Database,
-  departmentId: string
+  departmentId: string,
+  delivered: Claimed[]
 ): Promise<void> {
   await transaction
+    .with('removed', (query) => query.deleteFrom('outbox').where(isAmong(delivered)))
+    .with('recovered', () => markWorking(transaction, departmentId))
     .updateTable('outbox')
     .set({
       unanswered: false,
       refusals: sql`refusals + 1`,
       set_aside: sql`refusals + 1 >= ${settings.INTAKE_MAX_REFUSALS}`,
     })
-    .where(unclaimed(departmentId, sql`unanswered`))
+    // If one statement both updates and deletes a row, PostgreSQL skips the delete.
+    .where(unclaimed(departmentId, sql`unanswered AND NOT ${isAmong(delivered)}`))
     .execute();
 }
 

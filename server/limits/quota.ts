@@ -5,28 +5,34 @@ import { DatabaseError } from 'pg';
 import { type Context } from '../context';
 import { ProblemError } from '../http/problem';
 
-/** A count of stored things that all instances share. Its hour starts at its first use. */
+/** A limit on inserted rows that all instances share. Its one-hour window starts at first use. */
 export interface Quota {
   key: string;
   allowed: number;
   /** Completes "At most 10 …". */
-  wording: string;
+  description: string;
+}
+
+/** The `quotas` column that `spendQuotas` reads. */
+export function selectQuotas(quotas: Quota[]) {
+  return sql`${JSON.stringify(quotas)}::jsonb`.as('quotas');
 }
 
 /**
- * A statement that spends one of each quota if the query named `created` has a row. Past a quota it
- * fails, which also undoes what was created.
+ * A statement that increments the `quotas` of each row of the CTE `created`. An exceeded quota
+ * violates `within_quota`, which rolls the CTE back. Keys are locked in order to avoid deadlocks.
  */
-export function spendQuotas(quotas: Quota[], now: number) {
-  const rows = quotas.map(({ key, allowed }) => sql`(${key}, ${allowed}::integer)`);
-  const running = sql`quotas.started_at > excluded.started_at - interval '1 hour'`;
+export function spendQuotas(now: number) {
+  const isSameWindow = sql`quotas.started_at > excluded.started_at - interval '1 hour'`;
   return sql`
     INSERT INTO quotas (key, allowed, used, started_at)
-    SELECT quota.*, 1, ${new Date(now)} FROM created, (VALUES ${sql.join(rows)}) AS quota
+    SELECT key, allowed, count(*), ${new Date(now)}
+    FROM created, jsonb_to_recordset(created.quotas) AS (key text, allowed integer)
+    GROUP BY key, allowed ORDER BY key
     ON CONFLICT (key) DO UPDATE SET
       allowed = excluded.allowed,
-      used = CASE WHEN ${running} THEN quotas.used + 1 ELSE 1 END,
-      started_at = CASE WHEN ${running} THEN quotas.started_at ELSE excluded.started_at END`;
+      used = excluded.used + CASE WHEN ${isSameWindow} THEN quotas.used ELSE 0 END,
+      started_at = CASE WHEN ${isSameWindow} THEN quotas.started_at ELSE excluded.started_at END`;
 }
 
 function isQuotaExceeded(error: unknown): boolean {
@@ -50,7 +56,7 @@ export async function refuseOverQuota(
     .executeTakeFirst();
   const limits = quotas
     .filter(({ key }) => !spent || key === spent.key)
-    .map(({ allowed, wording }) => `${allowed} ${wording}`);
+    .map(({ allowed, description }) => `${allowed} ${description}`);
   const waitMs = Number(spent?.started_at ?? now()) + HOUR_MS - now();
   throw new ProblemError('rate_limited', `At most ${limits.join(' and ')}.`, {
     'retry-after': Math.max(1, Math.ceil(waitMs / 1000)),

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@balise/contract/geneva-time';
 import rateLimit from '@fastify/rate-limit';
+import { type FastifyInstance } from 'fastify';
 
-import { type App } from '../http/app';
 import { ProblemError } from '../http/problem';
 
 const REMEMBERED_ADDRESSES = 20_000;
 
 /** Counts in this instance's memory, so it holds while the database is down. */
-export async function limitRequestRate(app: App, perMinute: number): Promise<void> {
+export async function limitRequestRate(app: FastifyInstance, perMinute: number): Promise<void> {
   await app.register(rateLimit, {
     max: perMinute,
     timeWindow: MINUTE_MS,

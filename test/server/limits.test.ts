@@ -42,6 +42,33 @@ test('a flood over two instances gets sixty notices in, and shuts nobody else ou
   expect((await phoneOf(server, {}, '192.0.2.1').send()).status).toBe(201);
 });
 
+test('a notice is accepted although a concurrent one exceeds its quota', async () => {
+  const server = await serverWith({ ...BEHIND_PROXY, NOTICES_PER_HOUR_PER_ADDRESS: 1 });
+  const floodAddress = '198.51.100.1';
+  await phoneOf(server, {}, floodAddress).send();
+
+  const sendPair = (_, index) =>
+    Promise.all([
+      phoneOf(server, {}, floodAddress).send(),
+      phoneOf(server, {}, `192.0.2.${index}`).send(),
+    ]);
+  for (const responses of await Promise.all(Array.from({ length: 15 }, sendPair))) {
+    expect(responses).toMatchObject([RATE_LIMITED, { status: 201 }]);
+  }
+});
+
+test('an IPv4-mapped IPv6 address shares the quota of its IPv4 address', async () => {
+  const server = await serverWith({ ...BEHIND_PROXY, NOTICES_PER_HOUR_PER_ADDRESS: 1 });
+  await phoneOf(server, {}, '192.0.2.1').send();
+  expect(await phoneOf(server, {}, '::ffff:192.0.2.1').send()).toMatchObject(RATE_LIMITED);
+});
+
+test('requests for unknown paths count toward the request limit', async () => {
+  const server = await serverWith({ REQUESTS_PER_MINUTE_PER_ADDRESS: 1 });
+  expect((await server.call('GET', '/unknown')).status).toBe(404);
+  expect(await server.call('GET', '/occupancy')).toMatchObject(RATE_LIMITED);
+});
+
 test.each([
   ['with no trusted proxy', {}, '192.0.2.1', '192.0.2.2'],
   ['ahead of the proxy’s own entry', BEHIND_PROXY, '192.0.2.1, 192.0.2.9', '192.0.2.2, 192.0.2.9'],

@@ -169,3 +169,14 @@ test('a waiting notice follows a change of channel, which a later import leaves 
   await phone.cancel();
   await untilEvents(hospital, ['A14', 'A38']);
 });
+
+test('a message that is accepted after a lost connection is not sent a third time', async () => {
+  const reactions = ['hang up'];
+  const { hospital, server } = await linkedTo(
+    startMllpHospital({ react: () => reactions.shift() ?? 'AA' })
+  );
+  const phone = phoneOf(server);
+  await phone.send();
+  await untilDelivery(phone, 'delivered');
+  expect(eventsOf(hospital)).toEqual(['A05', 'A05']);
+});
