@@ -1,7 +1,7 @@
 // Entry point of the child process that runs Valhalla, forked by `engine-client.ts`.
 import type { Route } from '@balise/contract/travel';
 
-import { plan, type PlanRequest } from './plan';
+import { type PlanRequest, planRoutes } from './plan';
 import { openValhalla } from './valhalla';
 
 export interface EngineJob {
@@ -17,7 +17,7 @@ const sendMessage = (message: EngineMessage) => process.send?.(message);
 const findPath = openValhalla(process.argv[2] ?? '');
 
 process.on('message', ({ id, request }: EngineJob) =>
-  plan(findPath, request).then(
+  planRoutes(findPath, request).then(
     (routes) => sendMessage({ id, routes }),
     // `error.message` is not sent, because Valhalla's messages can contain coordinates.
     (error) => sendMessage({ id, errorCode: error.code ?? error.name })

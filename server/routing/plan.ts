@@ -31,9 +31,16 @@ async function planRoute(
   return { ...route, minutes: route.minutes + allowanceMinutes, allowanceMinutes };
 }
 
-/** A route, or null, for each destination. Travel times come from here too, so the two agree. */
-export async function plan(findPath: FindPath, request: PlanRequest): Promise<(Route | null)[]> {
-  const routes = [];
-  for (const to of request.destinations) routes.push(await planRoute(findPath, request, to));
-  return routes;
+/** Returns a route, or null, for each destination. `/route` and `/travel-times` both call it. */
+export function planRoutes(findPath: FindPath, request: PlanRequest): Promise<(Route | null)[]> {
+  // Departments of one hospital often have the same coordinates.
+  const routesByDestination = new Map<string, Promise<Route | null>>();
+  return Promise.all(
+    request.destinations.map((to) => {
+      const key = `${to.lat},${to.lng}`;
+      const route = routesByDestination.get(key) ?? planRoute(findPath, request, to);
+      routesByDestination.set(key, route);
+      return route;
+    })
+  );
 }

@@ -51,14 +51,11 @@ function createWaitLeg(seconds: number, { from, departsAt }: Ride): Leg {
   return { instruction: instruction + getTaxiAdvice(seconds), seconds, meters: 0, shape: [] };
 }
 
-function createWalkIsFasterLeg(walkSeconds: number): Leg {
-  const instruction = 'À cette heure, aucun transport public n’est plus rapide que la marche.';
-  return {
-    instruction: instruction + getTaxiAdvice(walkSeconds),
-    seconds: 0,
-    meters: 0,
-    shape: [],
-  };
+function prependWalkAdvice(walk: Leg[]): Leg[] {
+  const instruction =
+    'À cette heure, aucun transport public n’est plus rapide que la marche.' +
+    getTaxiAdvice(sumLegs(walk, 'seconds'));
+  return [{ instruction, seconds: 0, meters: 0, shape: [] }, ...walk];
 }
 
 async function createJourneyLegs(
@@ -86,17 +83,13 @@ export async function findTransitLegs(
   departAt: number
 ): Promise<Leg[] | null> {
   const journey = await searchTransit(findPath, from, to, departAt);
-  const journeyLegs = journey?.stages.length
-    ? await createJourneyLegs(findPath, journey, departAt)
-    : null;
+  if (journey?.stages.length === 0) return prependWalkAdvice(journey.lastWalk);
+
+  const journeyLegs = journey && (await createJourneyLegs(findPath, journey, departAt));
   const journeySeconds = journeyLegs ? sumLegs(journeyLegs, 'seconds') : Infinity;
   // No walk is faster than the straight line, so the pedestrian search can often be skipped.
   if (journeySeconds < getWalkingSeconds(metersBetween(from, to))) return journeyLegs;
 
   const walk = await roadLegs(findPath, from, to, ON_FOOT);
-  if (!walk) return journeyLegs;
-  const walkSeconds = sumLegs(walk, 'seconds');
-  return walkSeconds <= journeySeconds
-    ? [createWalkIsFasterLeg(walkSeconds), ...walk]
-    : journeyLegs;
+  return walk && sumLegs(walk, 'seconds') <= journeySeconds ? prependWalkAdvice(walk) : journeyLegs;
 }

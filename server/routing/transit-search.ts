@@ -19,11 +19,12 @@ const NEXT_DAY_RETRY_WINDOW_MS = 3 * HOUR_MS;
 const MAX_SEARCH_COUNT = 8;
 
 export interface Journey {
+  /** Empty if walking is fastest. */
   stages: { walk: Leg[]; ride: Ride }[];
   lastWalk: Leg[];
 }
 
-function createTransitOptions(departAt: number) {
+export function createTransitOptions(departAt: number) {
   const { date, time } = genevaClock(departAt);
   return {
     costing: 'multimodal',
@@ -86,6 +87,8 @@ export function searchTransit(
       walk = [];
       currentTime = ride.arrivesAt;
     }
+    // A restarted search without a ride would be a walk with a detour through the stop.
+    if (stages.length === 0 && start !== from) return null;
     return { stages, lastWalk: [...walk, ...createEgressLegs(path, to)] };
   }
 

@@ -67,6 +67,12 @@ test('a street name that occurs twice returns both streets', async () => {
   ]);
 });
 
+test('a query with two typos is found by trigrams', async () => {
+  expect(await server.searchLabels('rue de la Coratterrie 10')).toEqual([
+    'Rue de la Corraterie 10, 1204 Genève',
+  ]);
+});
+
 test('a search returns at most five results', async () => {
   expect(await server.searchLabels('Genève')).toHaveLength(5);
 });

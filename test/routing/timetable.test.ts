@@ -55,20 +55,28 @@ const TRIPS = [
     service_id: 'daily',
     route_id: 'train',
     times: ['13:30', '14:10', '14:17', '14:20'],
+    // A dataframe library writes an integer column that has empty cells as decimals.
+    airportPickupType: '1.0',
+  },
+  {
+    trip_id: 'by-reservation',
+    service_id: 'daily',
+    route_id: 'bus',
+    times: ['14:30', '15:10', '15:17', '15:20'],
+    airportPickupType: '2',
   },
 ];
 
 /** A small feed that uses the GTFS features of the Swiss national one. */
 function createNationalFeed(lastDate = getDateInDays(300)) {
-  const stopTimes = TRIPS.flatMap(({ trip_id, times }) =>
+  const stopTimes = TRIPS.flatMap(({ trip_id, times, airportPickupType }) =>
     times.map((time, stop_id) => ({
       trip_id,
       arrival_time: `${time}:00`,
       departure_time: `${time}:00`,
       stop_id,
       stop_sequence: 5 * stop_id,
-      // A dataframe library writes an integer column that has empty cells as decimals.
-      pickup_type: trip_id === 'no-airport-pickup' && stop_id === 1 ? '1.0' : '',
+      pickup_type: stop_id === 1 ? airportPickupType : '',
     }))
   );
   return {
@@ -85,7 +93,7 @@ function createNationalFeed(lastDate = getDateInDays(300)) {
       { route_id: 'train', route_short_name: 'IR90', route_type: 103 },
       { route_id: 'bus', route_short_name: 'N1', route_type: 705 },
     ],
-    trips: TRIPS.map(({ times, ...trip }) => trip),
+    trips: TRIPS.map(({ trip_id, service_id, route_id }) => ({ trip_id, service_id, route_id })),
     stop_times: stopTimes.reverse(),
     frequencies: [
       { trip_id: 'shuttle', start_time: '06:00:00', end_time: '09:00:00', headway_secs: 300 },
@@ -139,6 +147,7 @@ describeWithEngine('the import of a national timetable', () => {
     ['a weekly service runs', '12:00', THURSDAY, ['IR90 12:10']],
     ['a service does not run on a removed date', '12:00', WEDNESDAY, []],
     ['a stop without pickup is not boarded', '14:00', WEDNESDAY, []],
+    ['a bus that needs a reservation is not boarded', '15:00', WEDNESDAY, []],
     ['a run after 24:00 is found before midnight', '23:50', WEDNESDAY, ['N1 00:20']],
     ['a run after 24:00 is found after midnight', '00:05', THURSDAY, ['N1 00:20']],
     ['a run after 24:00 is not repeated the next night', '23:50', THURSDAY, []],

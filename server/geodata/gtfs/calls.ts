@@ -8,6 +8,7 @@ import type { Feed } from './feed';
 // Values of location_type, and of pickup_type and drop_off_type.
 const PLATFORM = 0;
 const NOT_AVAILABLE = 1;
+const BY_RESERVATION = 2;
 
 export interface Stop extends Point {
   id: number;
@@ -33,6 +34,10 @@ export function readTime(row: Row, column: string): number {
 /** In GTFS, an empty enum cell means 0. */
 function readEnum(row: Row, column: string): number {
   return row(column) ? readInteger(row, column) : 0;
+}
+
+function isServed(row: Row, column: 'pickup_type' | 'drop_off_type'): boolean {
+  return ![NOT_AVAILABLE, BY_RESERVATION].includes(readEnum(row, column));
 }
 
 /** Every platform, as null if it is outside the region. Stations and entrances are left out. */
@@ -80,8 +85,8 @@ export async function readCalls(feed: Feed): Promise<Map<string, Call[]>> {
         sequence: readInteger(row, 'stop_sequence'),
         arrival: readTime(row, row('arrival_time') ? 'arrival_time' : 'departure_time'),
         departure: readTime(row, row('departure_time') ? 'departure_time' : 'arrival_time'),
-        picksUp: readEnum(row, 'pickup_type') !== NOT_AVAILABLE,
-        setsDown: readEnum(row, 'drop_off_type') !== NOT_AVAILABLE,
+        picksUp: isServed(row, 'pickup_type'),
+        setsDown: isServed(row, 'drop_off_type'),
       });
     }
   );
