@@ -27,7 +27,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
         className="flex-1 items-center justify-center bg-scrim px-4 py-14"
         onAccessibilityEscape={onClose}
       >
-        <View className="max-h-full w-full max-w-[420px] overflow-hidden rounded-xl border border-border bg-card">
+        <View className="max-h-full w-full max-w-[420px] overflow-hidden rounded-xl border border-outline bg-card">
           <ScrollArea contentContainerStyle={CONTENT_STYLE}>
             <Heading size="lead">{title}</Heading>
             {message ? <Text>{message}</Text> : null}

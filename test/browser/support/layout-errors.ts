@@ -45,7 +45,7 @@ export function findLayoutErrors() {
   function hasBrokenWord(node) {
     // At a text scale of 200%, a longer word is wider than a 320 px viewport allows.
     const maxWordLength = 12;
-    return [...node.data.matchAll(/\p{L}+/gu)]
+    return [...node.data.matchAll(/[\p{L}.]+/gu)]
       .filter(([word]) => word.length <= maxWordLength)
       .some(
         ({ 0: word, index }) =>
