@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: [
+    { name: 'tests', testDir: 'test/browser' },
+    { name: 'screenshots', testDir: 'test/screenshots' },
+  ],
   globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
