@@ -3,7 +3,7 @@ import { isActive } from '@balise/contract/announcement-state';
 import { type Announcement } from '@/models/announcement';
 import { type Services } from '@/services/services';
 
-import { newsOf } from './announcement/news';
+import { getStatusNotification } from './announcement/status-notification';
 import { createAnnouncementStore } from './announcement/store';
 import { createAssessmentsStore } from './assessments/store';
 import { createClockStore } from './clock/store';
@@ -55,8 +55,8 @@ export function createStores(services: Services) {
       if (notificationsOn) void setNotifications(true);
       void registration.register();
     }
-    const news = notificationsOn && newsOf(before, after);
-    if (news) void notifications.show(news);
+    const notification = notificationsOn && getStatusNotification(before, after);
+    if (notification) void notifications.show(notification);
   }
 
   function start() {
