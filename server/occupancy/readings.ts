@@ -7,7 +7,7 @@ import { type Database } from '../database/connection';
 import { type ReadingRow } from '../database/tables';
 
 const HISTORY_KEPT_MS = 7 * DAY_MS;
-const UNTHINNED_MS = 5 * MINUTE_MS;
+const FULL_RESOLUTION_MS = 5 * MINUTE_MS;
 
 function toOccupancy(row: ReadingRow): Occupancy {
   return {
@@ -45,16 +45,25 @@ export async function listLatestReadings(db: Database): Promise<Occupancy[]> {
   return rows.map(toOccupancy);
 }
 
-/** Oldest first. Past the last few minutes, a busy feed is thinned to one reading a minute. */
+/**
+ * Oldest first: the last reading of each minute, then every reading of the last `FULL_RESOLUTION_MS`. One
+ * index lookup a minute keeps the cost independent of the feed's frequency.
+ */
 export async function readHistory({ db, now }: Context, departmentId: string, hours: number) {
+  const start = sql`${new Date(now() - hours * HOUR_MS)}::timestamptz`;
+  const downsampledUntil = sql`${new Date(now() - FULL_RESOLUTION_MS)}::timestamptz`;
+  const readings = sql`
+    SELECT * FROM occupancy WHERE department_id = ${departmentId} AND updated_at >= ${start}`;
   const { rows } = await sql<ReadingRow>`
-    SELECT DISTINCT ON (slot) *, CASE
-      WHEN updated_at > ${new Date(now() - UNTHINNED_MS)} THEN updated_at
-      ELSE date_trunc('minute', updated_at)
-    END AS slot
-    FROM occupancy
-    WHERE department_id = ${departmentId} AND updated_at >= ${new Date(now() - hours * HOUR_MS)}
-    ORDER BY slot, updated_at DESC`.execute(db);
+    SELECT last_reading.*
+    FROM generate_series(date_trunc('minute', ${start}), ${downsampledUntil}, '1 minute') AS slot,
+      LATERAL (
+        ${readings} AND updated_at <= ${downsampledUntil}
+          AND updated_at >= slot AND updated_at < slot + interval '1 minute'
+        ORDER BY updated_at DESC LIMIT 1
+      ) AS last_reading
+    UNION ALL ${readings} AND updated_at > ${downsampledUntil}
+    ORDER BY updated_at`.execute(db);
   return rows.map(toOccupancy);
 }
 
