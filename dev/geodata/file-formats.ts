@@ -3,18 +3,36 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import type { Point } from '@balise/contract/travel';
-import { stringify } from 'csv-stringify';
+import { type Options, stringify } from 'csv-stringify/sync';
 import { ZipFile } from 'yazl';
 
 import { swissGrid } from '../../server/addresses/address-file';
+
+const ROWS_PER_CHUNK = 1000;
+
+/** Yields CSV with a byte order mark, in chunks: compressing row by row is several times slower. */
+function* generateCsvChunks(rows: Iterable<object>, options: Options): Iterable<Buffer> {
+  let batch: object[] = [];
+  let isFirstChunk = true;
+  const encodeBatch = () =>
+    Buffer.from(stringify(batch, { ...options, header: isFirstChunk, bom: isFirstChunk }));
+  for (const row of rows) {
+    if (batch.length === ROWS_PER_CHUNK) {
+      yield encodeBatch();
+      batch = [];
+      isFirstChunk = false;
+    }
+    batch.push(row);
+  }
+  yield encodeBatch();
+}
 
 /** `tables` maps a name such as `stops` to its rows. The first row gives the columns. */
 export async function writeGtfs(file: string, tables: Record<string, Iterable<object>>) {
   const zip = new ZipFile();
   for (const [name, rows] of Object.entries(tables)) {
-    // Quoted and with a byte order mark, like the national feed.
-    const csv = stringify({ header: true, bom: true, quoted: true });
-    zip.addReadStream(Readable.from(rows).pipe(csv), `${name}.txt`);
+    // The national feed quotes every cell.
+    zip.addReadStream(Readable.from(generateCsvChunks(rows, { quoted: true })), `${name}.txt`);
   }
   zip.end();
   await pipeline(zip.outputStream, createWriteStream(file));
@@ -26,7 +44,7 @@ export interface LabelledPoint extends Point {
 }
 
 export async function writeSwisstopoCsv(file: string, addresses: Iterable<LabelledPoint>) {
-  function* rows() {
+  function* generateRows() {
     let id = 0;
     for (const { label, lat, lng } of addresses) {
       const [, street, number, postcode, locality] = /^(.+) (\S+), (\d+) (.+)$/.exec(label) ?? [];
@@ -53,9 +71,5 @@ export async function writeSwisstopoCsv(file: string, addresses: Iterable<Labell
       };
     }
   }
-  await pipeline(
-    rows,
-    stringify({ header: true, bom: true, delimiter: ';' }),
-    createWriteStream(file)
-  );
+  await pipeline(generateCsvChunks(generateRows(), { delimiter: ';' }), createWriteStream(file));
 }

@@ -29,11 +29,9 @@ export function readDecimal(row: Row, column: string): number {
 
 /** Accepts `1200.0`, and rejects `1,200` and `1.200`, which are ambiguous. */
 export function readInteger(row: Row, column: string): number {
-  const digits = row(column)
-    .replace(DIGIT_GROUP_SEPARATOR, '')
-    .replace(/[.,]0$/, '');
-  if (!/^\d+$/.test(digits)) {
+  const value = readDecimal(row, column);
+  if (!Number.isInteger(value) || value < 0 || /[.,]\d{3}$/.test(row(column))) {
     throw new Error(`${column} "${row(column)}" is not an integer written with digits only.`);
   }
-  return Number(digits);
+  return value;
 }
