@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { startFhirHospital } from '../../dev/hospital/fhir-hospital';
 import { startMllpHospital } from '../../dev/hospital/mllp-hospital';
-import { eventually, linkedTo, phoneOf, scratchFolder, untilDelivery } from '../server/support';
+import { linkedTo, phoneOf, scratchFolder, untilDelivery } from '../server/support';
+import { waitUntil } from '../support/wait-until';
 
 function selfSigned(name) {
   const folder = scratchFolder();
@@ -38,7 +39,7 @@ describe.each([
 
   test('sends nothing to a hospital whose certificate is unknown', async () => {
     const { hospital, server } = await announce({ trusted: false });
-    await eventually(() => expect(server.logLines.join('')).toMatch('SELF_SIGNED_CERT'));
+    await waitUntil(() => expect(server.logLines.join('')).toMatch('SELF_SIGNED_CERT'));
     expect(hospital.received).toEqual([]);
   });
 });

@@ -7,9 +7,10 @@ import { startFhirHospital } from '../../dev/hospital/fhir-hospital';
 import { startMllpHospital } from '../../dev/hospital/mllp-hospital';
 import { readSettings } from '../../server/settings';
 import { startServer } from '../../server/start';
-import { afterTest, eventually } from '../server/support';
+import { afterTest } from '../server/support';
 import { createScratchDatabase } from '../support/scratch-database';
 import { aNotice, clientOf } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 // Never edit a sample: add one for each release that changes what is stored.
 const SAMPLE_TIME = Date.parse('2027-01-07T10:02:00Z');
@@ -92,12 +93,12 @@ describe('on the database of release 1.0.0', () => {
   });
 
   test('queued HL7 messages are delivered in order', () =>
-    eventually(() =>
+    waitUntil(() =>
       expect(server.mllpHospital.received).toMatchObject([{ event: 'A05' }, { event: 'A38' }])
     ));
 
   test('a queued FHIR bundle is delivered', () =>
-    eventually(async () => {
+    waitUntil(async () => {
       const { store } = server.fhirHospital;
       const encounters = await store.searchResources({ resourceType: 'Encounter' });
       expect(encounters).toMatchObject([{ status: 'planned' }]);

@@ -1,14 +1,7 @@
 import { databaseUrl, queryOnce } from '../../dev/database';
 import { startMllpHospital } from '../../dev/hospital/mllp-hospital';
-import {
-  eventually,
-  linkedTo,
-  phoneOf,
-  problem,
-  READING,
-  spawnServer,
-  untilDelivery,
-} from './support';
+import { waitUntil } from '../support/wait-until';
+import { linkedTo, phoneOf, problem, READING, spawnServer, untilDelivery } from './support';
 
 test('after kill -9 in mid-delivery, every notice arrives, ahead of its cancel', async () => {
   let reaction = 'ignore';
@@ -24,13 +17,13 @@ test('after kill -9 in mid-delivery, every notice arrives, ahead of its cancel',
     await phone.send();
     references.push((await phone.cancel()).body.reference);
   }
-  await eventually(() => expect(hospital.received).toHaveLength(1));
+  await waitUntil(() => expect(hospital.received).toHaveLength(1));
   await doomed.kill('SIGKILL');
 
   const interrupted = hospital.received.pop();
   reaction = 'AA';
   await server.startInstance();
-  await eventually(() => expect(hospital.received).toHaveLength(20));
+  await waitUntil(() => expect(hospital.received).toHaveLength(20));
   expect(hospital.received).toContainEqual(interrupted);
   for (const reference of references) {
     const own = hospital.received.filter(({ controlId }) => controlId.startsWith(reference));
@@ -46,10 +39,10 @@ test('without its database the server still gives the waits, then recovers by it
   const sessions = `FROM pg_stat_activity WHERE datname = '${name}' AND application_name = 'balise'`;
 
   await onCluster(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
-  await eventually(async () => {
+  await waitUntil(async () => {
     expect(await onCluster(`SELECT pg_terminate_backend(pid) ${sessions}`)).toEqual([]);
   });
-  await eventually(() => expect(server.logLines.join('')).toMatch(/"board".*job failing/));
+  await waitUntil(() => expect(server.logLines.join('')).toMatch(/"board".*job failing/));
   const phone = phoneOf(server);
   const unavailable = problem(503, 'unavailable');
   expect(await phone.send()).toMatchObject(unavailable);
@@ -62,7 +55,7 @@ test('without its database the server still gives the waits, then recovers by it
   await onCluster(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
   expect((await phone.send()).status).toBe(201);
   await untilDelivery(phone, 'delivered');
-  await eventually(async () => {
+  await waitUntil(async () => {
     expect(await onCluster(`SELECT pid ${sessions} AND query LIKE 'LISTEN%'`)).toHaveLength(1);
   });
 });

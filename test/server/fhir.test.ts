@@ -5,9 +5,9 @@ import { validateResource } from '@medplum/core';
 import { Fhir } from 'fhir';
 
 import { startFhirHospital } from '../../dev/hospital/fhir-hospital';
+import { waitUntil } from '../support/wait-until';
 import {
   AWKWARD_NOTE,
-  eventually,
   isAccepting,
   linkedTo,
   phoneOf,
@@ -19,7 +19,7 @@ import {
 
 const stored = ({ store }, resourceType) => store.searchResources({ resourceType });
 const untilStored = (hospital, resourceType, fields) =>
-  eventually(async () => expect(await stored(hospital, resourceType)).toMatchObject([fields]));
+  waitUntil(async () => expect(await stored(hospital, resourceType)).toMatchObject([fields]));
 
 async function deliverOne(options, fields) {
   const { hospital, server } = await linkedTo(startFhirHospital(options));
@@ -121,7 +121,7 @@ test.each([401, 503, 200])('a bare %i is an outage, which the notice waits out',
   });
   const phone = phoneOf(server);
   await phone.send();
-  await eventually(async () => {
+  await waitUntil(async () => {
     server.advanceClock(MINUTE_MS);
     expect(await isAccepting(server)).toBe(false);
   });

@@ -3,22 +3,15 @@ import { HOUR_MS, MINUTE_MS } from '@balise/contract/geneva-time';
 import { queryOnce } from '../../dev/database';
 import { startMllpHospital } from '../../dev/hospital/mllp-hospital';
 import { aDepartment } from '../support/test-server';
-import {
-  afterTest,
-  eventually,
-  linkedTo,
-  phoneOf,
-  serverWith,
-  untilAccepting,
-  untilDelivery,
-} from './support';
+import { waitUntil } from '../support/wait-until';
+import { afterTest, linkedTo, phoneOf, serverWith, untilAccepting, untilDelivery } from './support';
 
 const eventsOf = (hospital, reference = '') =>
   hospital.received.filter(({ text }) => text.includes(reference)).map(({ event }) => event);
 const untilEvents = (hospital, events) =>
-  eventually(() => expect(eventsOf(hospital)).toEqual(events));
+  waitUntil(() => expect(eventsOf(hospital)).toEqual(events));
 const untilRow = (server, query) =>
-  eventually(async () => expect(await queryOnce(server.databaseUrl, query)).not.toEqual([]));
+  waitUntil(async () => expect(await queryOnce(server.databaseUrl, query)).not.toEqual([]));
 const FAILING = 'SELECT id FROM departments WHERE failing_since IS NOT NULL';
 
 test('a notice, its new ETA and its expiry go out in order; delivered is not received', async () => {
@@ -47,7 +40,7 @@ test('two instances deliver each message once, and no cancel ahead of its notice
       return (await phone.cancel(other)).body.reference;
     })
   );
-  await eventually(() => expect(hospital.received).toHaveLength(80));
+  await waitUntil(() => expect(hospital.received).toHaveLength(80));
   for (const reference of references) expect(eventsOf(hospital, reference)).toEqual(['A05', 'A38']);
 });
 
@@ -65,7 +58,7 @@ test('a hospital that was down gets every notice, and accepts again', async () =
 
   await hospital.restart();
   await untilDelivery(kept, 'delivered');
-  await eventually(() => expect(eventsOf(hospital, reference)).toEqual(['A05', 'A38']));
+  await waitUntil(() => expect(eventsOf(hospital, reference)).toEqual(['A05', 'A38']));
   await untilAccepting(server, true);
 });
 
@@ -115,7 +108,7 @@ test('a message that waits for its retry holds back its own cancel and nothing e
   expect(eventsOf(hospital, reference)).toEqual(['A05']);
 
   server.advanceClock(200_000);
-  await eventually(() => expect(eventsOf(hospital, reference)).toEqual(['A05', 'A05', 'A38']));
+  await waitUntil(() => expect(eventsOf(hospital, reference)).toEqual(['A05', 'A05', 'A38']));
 });
 
 test.each(['hang up', 'ignore'])(

@@ -3,7 +3,8 @@ import { DAY_MS, MINUTE_MS } from '@balise/contract/geneva-time';
 
 import { queryOnce } from '../../dev/database';
 import { aDepartment } from '../support/test-server';
-import { eventually, phoneOf, problem, READING, serverWith } from './support';
+import { waitUntil } from '../support/wait-until';
+import { phoneOf, problem, READING, serverWith } from './support';
 
 const minutesAgo = (minutes) => new Date(Date.now() - minutes * MINUTE_MS).toISOString();
 const waitsAt = async (server, path) =>
@@ -16,7 +17,7 @@ test('a reading shows at once on its instance, then on the others', async () => 
     await server.hospital('hug-adult').putOccupancy({ ...READING, waitMinutes });
     expect(await waitsAt(server, '/occupancy')).toEqual([waitMinutes]);
   }
-  await eventually(async () => expect(await waitsAt(other, '/occupancy')).toEqual([20]));
+  await waitUntil(async () => expect(await waitsAt(other, '/occupancy')).toEqual([20]));
 });
 
 test('an older reading joins the history and replaces nothing', async () => {
@@ -40,6 +41,16 @@ test('a busy feed’s history keeps the last reading of each minute', async () =
     await server.hospital('hug-adult').putOccupancy(reading);
   }
   expect(await waitsAt(server, '/occupancy/hug-adult/history')).toEqual([30]);
+});
+
+test('the history keeps every reading of the last five minutes', async () => {
+  const server = await serverWith();
+  const minute = minutesAgo(2).slice(0, 17);
+  for (const second of [10, 20]) {
+    const reading = { ...READING, waitMinutes: second, updatedAt: `${minute}${second}Z` };
+    await server.hospital('hug-adult').putOccupancy(reading);
+  }
+  expect(await waitsAt(server, '/occupancy/hug-adult/history')).toEqual([10, 20]);
 });
 
 test('absurd readings are refused', async () => {
@@ -82,7 +93,7 @@ test('old history is purged, but never a department’s last reading', async () 
   await hospital.putOccupancy({ ...READING, waitMinutes: 1, updatedAt: minutesAgo(5) });
   await hospital.putOccupancy(READING);
   server.advanceClock(8 * DAY_MS);
-  await eventually(async () => {
+  await waitUntil(async () => {
     const rows = await queryOnce(server.databaseUrl, 'SELECT wait_minutes FROM occupancy');
     expect(rows).toEqual([{ wait_minutes: 45 }]);
   });
@@ -97,8 +108,8 @@ test('a department is listed without its intake settings, until it is withdrawn'
   await server.hospital('hug-adult').putOccupancy(READING);
 
   await server.importDepartments([aDepartment({ withdrawn: true })]);
-  await eventually(async () => expect(await waitsAt(server, '/occupancy')).toEqual([]));
-  await eventually(async () => expect((await server.call('GET', '/departments')).body).toEqual([]));
+  await waitUntil(async () => expect(await waitsAt(server, '/occupancy')).toEqual([]));
+  await waitUntil(async () => expect((await server.call('GET', '/departments')).body).toEqual([]));
   expect((await phoneOf(server).send()).status).toBe(422);
   expect((await phone.cancel()).body.state).toBe('cancelled');
 });

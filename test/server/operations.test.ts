@@ -4,15 +4,8 @@ import { queryOnce } from '../../dev/database';
 import { startMllpHospital } from '../../dev/hospital/mllp-hospital';
 import { withMigratedDatabase } from '../../server/database/migrate';
 import { createScratchDatabase } from '../support/scratch-database';
-import {
-  afterTest,
-  eventually,
-  linkedTo,
-  phoneOf,
-  READING,
-  serverWith,
-  spawnServer,
-} from './support';
+import { waitUntil } from '../support/wait-until';
+import { afterTest, linkedTo, phoneOf, READING, serverWith, spawnServer } from './support';
 
 test('instances that start together migrate an empty database', async () => {
   const { url, drop } = await createScratchDatabase();
@@ -33,13 +26,13 @@ test('on SIGTERM the server turns unready, finishes its delivery and exits clean
     INTAKE_TIMEOUT_SECONDS: '100',
   });
   await phoneOf(instance).send();
-  await eventually(() => expect(hospital.received).toHaveLength(1));
+  await waitUntil(() => expect(hospital.received).toHaveLength(1));
 
   const exited = instance.kill('SIGTERM');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect((await instance.call('GET', '/health/ready')).status).toBe(503)
   );
-  await eventually(() => expect(instance.call('GET', '/health/live')).rejects.toThrow());
+  await waitUntil(() => expect(instance.call('GET', '/health/live')).rejects.toThrow());
   acknowledge('AA');
   expect(await exited).toEqual([0, null]);
   expect(await queryOnce(server.databaseUrl, 'SELECT * FROM outbox')).toEqual([]);

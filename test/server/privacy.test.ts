@@ -2,7 +2,8 @@ import { DAY_MS, HOUR_MS } from '@balise/contract/geneva-time';
 
 import { queryOnce } from '../../dev/database';
 import { startMllpHospital } from '../../dev/hospital/mllp-hospital';
-import { eventually, linkedTo, phoneOf, serverWith, SUMMARY, untilDelivery } from './support';
+import { waitUntil } from '../support/wait-until';
+import { linkedTo, phoneOf, serverWith, SUMMARY, untilDelivery } from './support';
 
 const ADDRESS = '192.0.2.77';
 const PERSONAL =
@@ -67,7 +68,7 @@ test('a day after its end a notice names nobody in any table, delivered or not',
 
   server.advanceClock(3 * HOUR_MS);
   expect(await server.hospital('hug-adult').list()).toEqual([]);
-  await eventually(async () => {
+  await waitUntil(async () => {
     const rows = await everyRow(server);
     expect(rows).not.toMatch(PERSONAL);
     expect(rows).not.toMatch(expired.body.installId);
@@ -96,10 +97,21 @@ test('early cancels last a day, statuses thirty, and push tokens ninety', async 
     [60, 0, 0],
   ]) {
     server.advanceClock(days * DAY_MS);
-    await eventually(async () => {
+    await waitUntil(async () => {
       expect(await rowsOf('announcements')).toHaveLength(notices);
       expect(await rowsOf('devices')).toHaveLength(devices);
     });
   }
   expect(await rowsOf('retired_references')).toEqual([{ reference: sent.reference }]);
+});
+
+test('a response that holds identities forbids caching, sniffing and framing', async () => {
+  const server = await serverWith();
+  const bearer = server.hospital('hug-adult').key;
+  const { headers } = await server.call('GET', '/hospital/announcements', { bearer });
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  });
 });

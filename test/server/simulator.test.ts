@@ -1,6 +1,7 @@
 import { seedDemoHospitals } from '../../dev/hospital/seed';
 import { startSimulator } from '../../dev/hospital/simulator';
-import { afterTest, eventually, phoneOf, serverWith } from './support';
+import { waitUntil } from '../support/wait-until';
+import { afterTest, phoneOf, serverWith } from './support';
 
 test('the simulator posts a history, outlasts a restart, acknowledges and checks in', async () => {
   const server = await serverWith({ departments: [] });
@@ -13,8 +14,8 @@ test('the simulator posts a history, outlasts a restart, acknowledges and checks
   await server.stopFirstInstance();
   const restarted = await server.startInstance({ PORT: new URL(server.url).port });
   const [near, far] = [0, 60].map((etaMinutes) => phoneOf(restarted, { etaMinutes }));
-  await eventually(() => Promise.all([near.send(), far.send()]));
-  await eventually(async () => {
+  await waitUntil(() => Promise.all([near.send(), far.send()]));
+  await waitUntil(async () => {
     expect(await near.status()).toMatchObject({ state: 'arrived' });
     expect(await far.status()).toMatchObject({ state: 'received' });
   });

@@ -2,9 +2,9 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { setTimeout } from 'node:timers/promises';
 
 import { aDepartment, aNotice, aSecret, clientOf, startTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 export const AWKWARD_NOTE = 'Fièvre ~39° |^~\\& toux\nAllergique 🥜';
 
@@ -79,21 +79,11 @@ export async function isAccepting(server, id = 'hug-adult') {
 
 export const problem = (status, code) => ({ status, body: { status, code } });
 
-export async function eventually(check) {
-  for (const giveUpAt = Date.now() + 40_000; ; await setTimeout(50)) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > giveUpAt) throw error;
-    }
-  }
-}
-
 export const untilDelivery = (phone, delivery) =>
-  eventually(async () => expect(await phone.status()).toMatchObject({ delivery }));
+  waitUntil(async () => expect(await phone.status()).toMatchObject({ delivery }));
 
 export const untilAccepting = (server, accepting) =>
-  eventually(async () => expect(await isAccepting(server)).toBe(accepting));
+  waitUntil(async () => expect(await isAccepting(server)).toBe(accepting));
 
 /** `npm run server`, as a process of its own. */
 export async function spawnServer(settings) {
@@ -106,7 +96,7 @@ export async function spawnServer(settings) {
   afterTest(() => kill('SIGKILL'));
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
-  const url = await eventually(() => /listening at (http[^"]+)/.exec(output)[1]);
+  const url = await waitUntil(() => /listening at (http[^"]+)/.exec(output)[1]);
   return { call: clientOf(url), kill };
 }
 

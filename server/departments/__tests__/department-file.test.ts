@@ -1,16 +1,7 @@
+import { aDepartment } from '../../../test/support/test-server';
 import { checkDepartments, readDepartmentFile } from '../department-file';
 
-const RECORD = {
-  id: 'hug-adult',
-  name: 'HUG Urgences adultes',
-  kind: 'adult',
-  lat: 46.1926,
-  lng: 6.147,
-  address: 'Rue Gabrielle-Perret-Gentil 4, 1205 Genève',
-  phone: '+41223723311',
-  openHours: '24h/24',
-  acceptsAnnouncements: true,
-};
+const RECORD = aDepartment();
 const weekly = Object.fromEntries(
   ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'].map((day) => [day, ['08:00-19:00']])
 );
