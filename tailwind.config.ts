@@ -31,9 +31,9 @@ export default {
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     borderRadius: { sm: '3px', lg: '8px', xl: '12px', full: '9999px' },
     fontFamily: {
-      regular: 'Inter_400Regular',
-      strong: 'Inter_600SemiBold',
-      heavy: 'Inter_700Bold',
+      regular: 'Inter-Regular',
+      strong: 'Inter-SemiBold',
+      heavy: 'Inter-Bold',
     },
     fontSize: Object.fromEntries(
       Object.entries(TYPE_SCALE).map(([name, { size, lineHeight, maxScale }]) => [

@@ -10,6 +10,7 @@ import { SketchMap } from '@/components/map/sketch-map';
 import { Root } from '@/root';
 import { createDeviceServices } from '@/services/device/create-device-services';
 
+import { loadBrowserFonts } from './browser-fonts';
 import { DemoFrame } from './demo-frame';
 import { createBrowserServices } from './stand-ins/browser-services';
 import { addLocalPush } from './stand-ins/push-relay';
@@ -24,5 +25,7 @@ const services = {
   ...addLocalPush(createHttpBackend(`${origin}/api`)),
   Map: SketchMap,
 };
+
+if (isBrowser) void loadBrowserFonts();
 
 registerRootComponent(() => createElement(DemoFrame, null, createElement(Root, { services })));

@@ -2,17 +2,16 @@ import { StatusBar } from 'expo-status-bar';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ScreenStack } from '@/components/common/screen-stack';
-import { useFontsReady } from '@/hooks/use-fonts-ready';
 
 export { CrashScreen as ErrorBoundary } from '@/components/common/crash-screen';
 
 export const unstable_settings = { anchor: 'index' };
 
 export default function AppLayout() {
-  return useFontsReady() ? (
+  return (
     <KeyboardProvider preload={false}>
       <StatusBar style="auto" />
       <ScreenStack />
     </KeyboardProvider>
-  ) : null;
+  );
 }

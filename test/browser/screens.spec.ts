@@ -49,6 +49,7 @@ for (const { viewport, colorScheme, textScale } of DISPLAYS) {
         await app.setTextScale(textScale);
 
         await runScenario(app, async (screenName) => {
+          await page.evaluate(() => document.fonts.ready);
           await page.screenshot({ path: `test-results/screens/${displayName}/${screenName}.png` });
           expect.soft(await findAxeViolations(page), screenName).toEqual([]);
           expect.soft(await page.evaluate(findLayoutErrors), screenName).toEqual([]);

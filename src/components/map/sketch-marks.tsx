@@ -24,7 +24,7 @@ export function Caption({ name, x, y, anchor = 'middle', strong = false }: Capti
     y: y + LABEL_SIZE / 3,
     textAnchor: anchor,
     fontSize: LABEL_SIZE,
-    fontFamily: strong ? 'Inter_600SemiBold' : 'Inter_400Regular',
+    fontFamily: strong ? 'Inter-SemiBold' : 'Inter-Regular',
   };
   return (
     <>
