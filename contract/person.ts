@@ -15,9 +15,14 @@ export function readPhone(typed: string, country?: PhoneCountry) {
   return phone?.isValid() ? { e164: phone.number, spaced: phone.formatInternational() } : null;
 }
 
+function isE164Number(text: string): boolean {
+  const phone = parsePhoneNumberFromString(text);
+  return phone?.number === text && phone.isValid();
+}
+
 export const phoneSchema = z
   .string()
-  .refine((phone) => readPhone(phone)?.e164 === phone, 'phone_invalid')
+  .refine(isE164Number, 'phone_invalid')
   .meta({ description: 'E.164', example: '+41791234567' });
 
 export const personSchema = z.object({
