@@ -7,11 +7,12 @@ import { type Context } from './context';
 import { openDatabase } from './database/connection';
 import { withMigratedDatabase } from './database/migrate';
 import { serveDevices } from './devices/routes';
-import { createApp } from './http/app';
+import { type App, createApp } from './http/app';
 import { type LogStream } from './http/logging';
 import { serveOpenApi } from './http/openapi';
 import { startDelivery } from './intake/delivery';
 import { serveHospitalNotices } from './intake/routes';
+import { limitConcurrency } from './limits/concurrency';
 import { serveOccupancy } from './occupancy/routes';
 import { serveHealth } from './operations/health';
 import { createMetrics } from './operations/metrics';
@@ -59,10 +60,13 @@ export async function startServer(
     app.addHook('onClose', delivery.stop);
     app.addHook('onClose', startSweeps(context));
 
-    serveOccupancy(app, context, board);
-    serveAnnouncements(app, context, delivery.deliverTo);
-    serveHospitalNotices(app, context);
-    serveDevices(app, context);
+    await app.register(async (scope: App) => {
+      limitConcurrency(scope);
+      serveOccupancy(scope, context, board);
+      serveAnnouncements(scope, context, delivery.deliverTo);
+      serveHospitalNotices(scope, context);
+      serveDevices(scope, context);
+    });
     serveAddresses(app, context);
     const routingHealth = await serveRouting(app, context, board);
     serveHealth(app, context, { routingHealth, isDraining: () => draining });

@@ -11,6 +11,8 @@ import { type AnnouncementRow } from '../database/tables';
 import { type Caller } from '../http/credentials';
 import { ProblemError } from '../http/problem';
 import { isAccepting } from '../intake/stall';
+import { assertQuotaLeft, type Quota } from '../limits/quota';
+import { type Settings } from '../settings';
 import { findNotice, noSuchNotice } from './announcements';
 import { type InsertNotice } from './insert';
 import { generateReference } from './reference';
@@ -38,6 +40,21 @@ function newRow(request: AnnouncementRequest, secretHash: Buffer, now: number): 
     received_at: null,
     ended_at: null,
   };
+}
+
+function getQuotas(settings: Settings, row: AnnouncementRow, sender: string): Quota[] {
+  return [
+    {
+      key: `notices:${row.install_id}`,
+      allowed: settings.NOTICES_PER_HOUR_PER_INSTALL,
+      description: 'notices an hour from one install',
+    },
+    {
+      key: `notices:${sender}`,
+      allowed: settings.NOTICES_PER_HOUR_PER_ADDRESS,
+      description: 'notices an hour from one address',
+    },
+  ];
 }
 
 async function refuseIfBlocked(context: Context, request: AnnouncementRequest): Promise<void> {
@@ -89,13 +106,15 @@ export async function acceptNotice(
 
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {
     const row = newRow(request, caller.secretHash, context.now());
-    if (!fault && (await insertNotice(row, caller.sender))) {
+    const quotas = getQuotas(context.settings, row, caller.sender);
+    if (!fault && (await insertNotice({ row, sender: caller.sender, quotas }))) {
       return { created: true, status: toStatus({ ...row, delivery: 'pending' }) };
     }
     const repeated = await findRepeated(context, request.id, caller.secretHash);
     if (repeated) return { created: false, status: toStatus(repeated) };
     if (fault) throw new ProblemError('invalid_request', `body/birthDate ${fault}`);
     await refuseIfBlocked(context, request);
+    await assertQuotaLeft(context, quotas);
   }
   throw new ProblemError('unavailable', 'The notice could not be stored. Try again.');
 }

@@ -4,7 +4,13 @@ import { sql } from 'kysely';
 
 import { type Context } from '../context';
 import { type Caller } from '../http/credentials';
-import { type Quota, refuseOverQuota, selectQuotas, spendQuotas } from '../limits/quota';
+import {
+  assertQuotaLeft,
+  type Quota,
+  refuseOverQuota,
+  spendQuotas,
+  toJsonb,
+} from '../limits/quota';
 import { changeNotice, noSuchNotice } from './announcements';
 import { onEvent } from './changes';
 import { isUuid, ofPhone, withId } from './lookup';
@@ -18,6 +24,7 @@ async function rememberCancel(context: Context, clientId: string, caller: Caller
     allowed: context.settings.EARLY_CANCELS_PER_HOUR_PER_ADDRESS,
     description: 'cancels of unknown notices an hour from one address',
   };
+  await assertQuotaLeft(context, [quota]);
   await sql`
     WITH created AS (
       INSERT INTO announcements (id, client_id, secret_hash, reference, state, revision, sent_at,
@@ -28,7 +35,7 @@ async function rememberCancel(context: Context, clientId: string, caller: Caller
         SELECT FROM announcements WHERE ${withId(clientId)} AND department_id IS NOT NULL
       )
       ON CONFLICT (client_id, secret_hash) DO NOTHING
-      RETURNING ${selectQuotas([quota])}
+      RETURNING ${toJsonb([quota])} AS quotas
     ) ${spendQuotas(now.getTime())}`
     .execute(context.db)
     .catch((error) => refuseOverQuota(context, [quota], error));
@@ -36,16 +43,15 @@ async function rememberCancel(context: Context, clientId: string, caller: Caller
 
 /** Takes the server's id or the phone's, and returns the department to tell. */
 export async function cancelNotice(context: Context, id: string, caller: Caller): Promise<string> {
-  const cancel = async () => {
-    const rows = await changeNotice(context, ofPhone(id, caller.secretHash), onEvent('cancel'));
-    return rows.find((row) => row.department_id)?.department_id;
-  };
-  let departmentId = await cancel();
-  if (!departmentId && isUuid(id)) {
+  const cancelStored = () =>
+    changeNotice(context, ofPhone(id, caller.secretHash), onEvent('cancel'));
+  let rows = await cancelStored();
+  if (rows.length === 0 && isUuid(id)) {
     await rememberCancel(context, id, caller);
     // The notice may have won the race for its key in the meantime.
-    departmentId = await cancel();
+    rows = await cancelStored();
   }
+  const departmentId = rows.find((row) => row.department_id)?.department_id;
   if (!departmentId) throw noSuchNotice();
   return departmentId;
 }

@@ -5,8 +5,7 @@ import { type Context } from '../context';
 import { isOutage } from '../database/connection';
 import { type AnnouncementRow } from '../database/tables';
 import { isAccepting } from '../intake/stall';
-import { type Quota, refuseOverQuota, spendQuotas } from '../limits/quota';
-import { type Settings } from '../settings';
+import { type Quota, refuseOverQuota, selectExhaustedQuotas, spendQuotas } from '../limits/quota';
 
 const DEADLOCK_SQLSTATE = '40P01';
 
@@ -16,23 +15,8 @@ interface Candidate {
   quotas: Quota[];
 }
 
-/** Resolves to false if the department is not accepting or `row` conflicts with a stored notice. */
-export type InsertNotice = (row: AnnouncementRow, sender: string) => Promise<boolean>;
-
-function getQuotas(settings: Settings, row: AnnouncementRow, sender: string): Quota[] {
-  return [
-    {
-      key: `notices:${row.install_id}`,
-      allowed: settings.NOTICES_PER_HOUR_PER_INSTALL,
-      description: 'notices an hour from one install',
-    },
-    {
-      key: `notices:${sender}`,
-      allowed: settings.NOTICES_PER_HOUR_PER_ADDRESS,
-      description: 'notices an hour from one address',
-    },
-  ];
-}
+/** Resolves to false if the department is not accepting, a quota is used up or a key conflicts. */
+export type InsertNotice = (candidate: Candidate) => Promise<boolean>;
 
 /**
  * Inserts the notices, spends their quotas and queues their outbox messages in one statement.
@@ -60,6 +44,7 @@ async function insertBatch(context: Context, candidates: readonly Candidate[]): 
       WHERE department_id IN (SELECT id FROM departments WHERE ${isAccepting(context)})
         -- A scalar subquery always uses the index, whereas NOT EXISTS may be planned as a scan.
         AND (SELECT true FROM retired_references WHERE reference = candidates.reference) IS NULL
+        AND NOT EXISTS (${selectExhaustedQuotas(sql`candidates.quotas`, context.now())})
       ON CONFLICT DO NOTHING
       RETURNING id
     ), created AS (
@@ -92,12 +77,10 @@ export function createNoticeInserter(context: Context): InsertNotice {
     return isInserted;
   }
 
-  return (row, sender) => {
-    const candidate = { row, sender, quotas: getQuotas(context.settings, row, sender) };
-    return batcher.load(candidate).catch((error) => {
+  return (candidate) =>
+    batcher.load(candidate).catch((error) => {
       if (isOutage(error) && error.code !== DEADLOCK_SQLSTATE) throw error;
-      // One candidate over its quota fails the whole batch, so each is retried separately.
+      // Candidates that together exceed a quota fail the whole batch, so each is retried alone.
       return insertAlone(candidate);
     });
-  };
 }

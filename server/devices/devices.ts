@@ -4,7 +4,13 @@ import { sql } from 'kysely';
 import { type Context } from '../context';
 import { type Caller } from '../http/credentials';
 import { ProblemError } from '../http/problem';
-import { type Quota, refuseOverQuota, selectQuotas, spendQuotas } from '../limits/quota';
+import {
+  assertQuotaLeft,
+  type Quota,
+  refuseOverQuota,
+  spendQuotas,
+  toJsonb,
+} from '../limits/quota';
 
 const TOKEN_KEPT_MS = 90 * DAY_MS;
 
@@ -24,21 +30,25 @@ export async function saveDevice(
     description: 'new devices an hour from one address',
   };
   const token = { push_token: pushToken, updated_at: new Date(now()) };
-  const insert = db
-    .insertInto('devices')
-    .values({ install_id: installId, secret_hash: secretHash, ...token })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(selectQuotas([quota]));
-  await sql`WITH created AS (${insert}) ${spendQuotas(now())}`
-    .execute(db)
-    .catch((error) => refuseOverQuota(context, [quota], error));
-  await db
+  const update = db
     .updateTable('devices')
     .set(token)
     .where('install_id', '=', installId)
     .where('secret_hash', '=', secretHash)
-    .returning('install_id')
-    .executeTakeFirstOrThrow(noSuchDevice);
+    .returning('install_id');
+  if (await update.executeTakeFirst()) return;
+
+  await assertQuotaLeft(context, [quota]);
+  const insert = db
+    .insertInto('devices')
+    .values({ install_id: installId, secret_hash: secretHash, ...token })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(toJsonb([quota]).as('quotas'));
+  await sql`WITH created AS (${insert}) ${spendQuotas(now())}`
+    .execute(db)
+    .catch((error) => refuseOverQuota(context, [quota], error));
+  // Matches no row if the install belongs to another secret.
+  await update.executeTakeFirstOrThrow(noSuchDevice);
 }
 
 /** Safe to repeat. */

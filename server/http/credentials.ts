@@ -13,6 +13,11 @@ export function bearerOf(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
+/** The IPv4 address or IPv6 /64 that limits apply to. `ip` is undefined after a disconnection. */
+export function getClientAddress(request: FastifyRequest): string {
+  return normalizeIP(request.ip ?? '');
+}
+
 /** All that the server knows of the phone that calls. */
 export interface Caller {
   /** Of the secret that it made for one notice, or for its install. */
@@ -29,6 +34,6 @@ export function callerOf(request: FastifyRequest): Caller {
     );
   }
   // A client that has already hung up has no address.
-  const sender = hashOf(normalizeIP(request.ip ?? '')).toString('hex', 0, 4);
+  const sender = hashOf(getClientAddress(request)).toString('hex', 0, 4);
   return { secretHash: hashOf(secret), sender };
 }

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@balise/contract/geneva-time';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { DatabaseError } from 'pg';
 
 import { type Context } from '../context';
@@ -13,13 +13,12 @@ export interface Quota {
   description: string;
 }
 
-/** The `quotas` column that `spendQuotas` reads. */
-export function selectQuotas(quotas: Quota[]) {
-  return sql`${JSON.stringify(quotas)}::jsonb`.as('quotas');
+export function toJsonb(quotas: Quota[]) {
+  return sql`${JSON.stringify(quotas)}::jsonb`;
 }
 
 /**
- * A statement that increments the `quotas` of each row of the CTE `created`. An exceeded quota
+ * A statement that increments the jsonb `quotas` of each row of the CTE `created`. An exceeded quota
  * violates `within_quota`, which rolls the CTE back. Keys are locked in order to avoid deadlocks.
  */
 export function spendQuotas(now: number) {
@@ -35,32 +34,36 @@ export function spendQuotas(now: number) {
       started_at = CASE WHEN ${isSameWindow} THEN quotas.started_at ELSE excluded.started_at END`;
 }
 
-function isQuotaExceeded(error: unknown): boolean {
-  return error instanceof DatabaseError && error.constraint === 'within_quota';
+/** A query for those of `quotas`, a jsonb array, that are used up in their current window. */
+export function selectExhaustedQuotas(quotas: RawBuilder<unknown>, now: number) {
+  return sql<Quota & { started_at: Date }>`
+    SELECT quota.*, counter.started_at
+    FROM jsonb_to_recordset(${quotas}) AS quota (key text, allowed integer, description text),
+      -- LIMIT forces an index lookup for each key, where a join may be planned as a scan.
+      LATERAL (SELECT used, started_at FROM quotas WHERE key = quota.key LIMIT 1) AS counter
+    WHERE counter.used >= quota.allowed AND counter.started_at > ${new Date(now - HOUR_MS)}`;
 }
 
-/** Turns the failure of `spendQuotas` into a refusal that says which limit, and until when. */
+/** Throws a 429 that names the limit if one of `quotas` is used up. */
+export async function assertQuotaLeft({ db, now }: Context, quotas: Quota[]): Promise<void> {
+  const query = selectExhaustedQuotas(toJsonb(quotas), now());
+  const [exhausted] = (await query.execute(db)).rows;
+  if (!exhausted) return;
+  const remainingMs = exhausted.started_at.getTime() + HOUR_MS - now();
+  throw new ProblemError('rate_limited', `At most ${exhausted.allowed} ${exhausted.description}.`, {
+    'retry-after': Math.max(1, Math.ceil(remainingMs / 1000)),
+  });
+}
+
+/** Handles a failure of `spendQuotas`, when concurrent requests raced for the last of a quota. */
 export async function refuseOverQuota(
-  { db, now }: Context,
+  context: Context,
   quotas: Quota[],
   error: unknown
 ): Promise<never> {
-  if (!isQuotaExceeded(error)) throw error;
-  const keys = quotas.map(({ key }) => key);
-  const spent = await db
-    .selectFrom('quotas')
-    .select(['key', 'started_at'])
-    .where('key', 'in', keys)
-    .whereRef('used', '>=', 'allowed')
-    .orderBy('started_at', 'desc')
-    .executeTakeFirst();
-  const limits = quotas
-    .filter(({ key }) => !spent || key === spent.key)
-    .map(({ allowed, description }) => `${allowed} ${description}`);
-  const waitMs = Number(spent?.started_at ?? now()) + HOUR_MS - now();
-  throw new ProblemError('rate_limited', `At most ${limits.join(' and ')}.`, {
-    'retry-after': Math.max(1, Math.ceil(waitMs / 1000)),
-  });
+  if (!(error instanceof DatabaseError && error.constraint === 'within_quota')) throw error;
+  await assertQuotaLeft(context, quotas);
+  throw new ProblemError('unavailable', 'A quota window ended during the request. Try again.');
 }
 
 export async function forgetOldQuotas({ db, now }: Context): Promise<void> {
