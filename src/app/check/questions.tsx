@@ -6,7 +6,7 @@ import { Questionnaire } from '@/components/check/questionnaire';
 import { useCheck } from '@/hooks/use-check';
 
 export default function QuestionsRoute() {
-  const [{ ageBand, complaintCode, answers }, setCheck] = useCheck();
+  const [{ ageBand, complaintCode, answers }, setCheck] = useCheck((check) => check);
   const [asking, setAsking] = useState(false);
 
   if (!ageBand) return <Redirect href="/check" />;

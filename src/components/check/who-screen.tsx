@@ -19,7 +19,7 @@ import { t } from '@/lib/i18n';
 import { AGE_LABELS } from '@/triage/summary';
 
 export function WhoScreen() {
-  const [{ ageBand }, setCheck] = useCheck();
+  const [ageBand, setCheck] = useCheck((check) => check.ageBand);
   const [patientType, setPatientType] = useState<PatientType>();
 
   const chooseAge = (chosen: AgeBand | undefined) => {
