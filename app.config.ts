@@ -7,6 +7,7 @@ import { type ConfigContext, type ExpoConfig } from 'expo/config';
 
 import { BLOCKED_PERMISSIONS, USED_PERMISSIONS } from './config/android-permissions';
 import { readBuildSettings } from './config/build-settings';
+import { FONT_PLUGIN_OPTIONS } from './config/fonts';
 import { PRIVACY_MANIFEST } from './config/privacy-manifest';
 import { withAndroidPrivacy } from './config/with-android-privacy';
 import { withIosPrivacy } from './config/with-ios-privacy';
@@ -25,7 +26,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const isProduction = settings.APP_ENV === 'production';
   // Under its own identifier, a development build cannot be uploaded in place of the real app.
   const appId = isProduction ? settings.APP_ID : `${settings.APP_ID}.development`;
-  const picture = (name: string) =>
+  const getImagePath = (name: string) =>
     path.relative(projectRoot, path.join(__dirname, 'assets', `${name}.png`));
 
   const config: ExpoConfig = {
@@ -33,7 +34,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     slug: 'balise',
     scheme: 'balise',
     version,
-    icon: picture('icon'),
+    icon: getImagePath('icon'),
     primaryColor: light.primary,
     orientation: 'default',
     userInterfaceStyle: 'automatic',
@@ -58,8 +59,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       package: appId,
       versionCode: Number(settings.BUILD_NUMBER),
       adaptiveIcon: {
-        foregroundImage: picture('adaptive-icon'),
-        monochromeImage: picture('monochrome-icon'),
+        foregroundImage: getImagePath('adaptive-icon'),
+        monochromeImage: getImagePath('monochrome-icon'),
         backgroundColor: light.primary,
       },
       allowBackup: false,
@@ -68,16 +69,17 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       // Back goes to the previous question, which a preview of the previous screen would belie.
       predictiveBackGestureEnabled: false,
     },
-    web: { output: 'single', lang: 'fr', favicon: picture('favicon') },
+    web: { output: 'single', lang: 'fr', favicon: getImagePath('favicon') },
     plugins: [
       ['expo-router', { sitemap: false }],
+      ['expo-font', FONT_PLUGIN_OPTIONS],
       [
         'expo-splash-screen',
         {
-          image: picture('splash-light'),
+          image: getImagePath('splash-light'),
           imageWidth: 160,
           backgroundColor: light.ground,
-          dark: { image: picture('splash-dark'), backgroundColor: dark.ground },
+          dark: { image: getImagePath('splash-dark'), backgroundColor: dark.ground },
         },
       ],
       [
@@ -89,7 +91,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
           motionUsagePermission: MOTION_PURPOSE,
         },
       ],
-      ['expo-notifications', { icon: picture('notification-icon'), color: light.primary }],
+      ['expo-notifications', { icon: getImagePath('notification-icon'), color: light.primary }],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'react-native-maps',

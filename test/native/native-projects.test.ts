@@ -4,37 +4,39 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import { expo, prebuild, ROOT } from './prebuild';
+import tailwindConfig from '../../tailwind.config';
+import { ROOT, runExpo, runPrebuild } from './prebuild';
 
 const API_URL = 'https://balise.example.org';
 const KEYS = { GOOGLE_MAPS_ANDROID_KEY: 'android-key', GOOGLE_MAPS_IOS_KEY: 'ios-key' };
 const MAIN = 'android/app/src/main';
+const FONT_FAMILIES = Object.values(tailwindConfig.theme.fontFamily);
 
 let project;
 
 beforeAll(async () => {
-  project = await prebuild({ API_URL, BUILD_NUMBER: '7', ...KEYS });
+  project = await runPrebuild({ API_URL, BUILD_NUMBER: '7', ...KEYS });
 }, 300_000);
 
 afterAll(() => project?.remove());
 
 describe('the settings of a build', () => {
-  const publicConfig = async (settings) =>
-    JSON.parse(await expo(['config', '--type', 'public', '--json'], settings));
+  const readPublicConfig = async (settings) =>
+    JSON.parse(await runExpo(['config', '--type', 'public', '--json'], settings));
 
   test('production refuses a server address without HTTPS', async () => {
-    await expect(expo(['config'], { API_URL: 'http://balise.example.org' })).rejects.toThrow(
+    await expect(runExpo(['config'], { API_URL: 'http://balise.example.org' })).rejects.toThrow(
       'production requires HTTPS'
     );
   });
 
   test('the app learns its server, and which platform has a map key', async () => {
-    const { extra } = await publicConfig({ API_URL, GOOGLE_MAPS_IOS_KEY: 'ios-key' });
+    const { extra } = await readPublicConfig({ API_URL, GOOGLE_MAPS_IOS_KEY: 'ios-key' });
     expect(extra).toMatchObject({ apiUrl: API_URL, googleMaps: { android: false, ios: true } });
   });
 
   test('a development build cannot pass for the real app', async () => {
-    const { android, ios } = await publicConfig({ APP_ENV: 'development' });
+    const { android, ios } = await readPublicConfig({ APP_ENV: 'development' });
     expect([android.package, ios.bundleIdentifier]).toEqual([
       'ch.balise.app.development',
       'ch.balise.app.development',
@@ -69,7 +71,7 @@ describe('Android', () => {
   test('keeps or removes each permission that an installed package would merge in', async () => {
     const { packages } = JSON.parse(readFileSync(path.join(ROOT, 'package-lock.json'), 'utf8'));
     const files = Object.keys(packages)
-      .map((folder) => path.join(ROOT, folder, 'android/src/main/AndroidManifest.xml'))
+      .map((directory) => path.join(ROOT, directory, 'android/src/main/AndroidManifest.xml'))
       .filter((file) => existsSync(file));
     const manifests = await Promise.all(files.map((file) => XML.readXMLAsync({ path: file })));
     const merged = manifests.flatMap(permissionsOf).map(nameOf);
@@ -110,13 +112,19 @@ describe('Android', () => {
     expect(project.read('android/app/build.gradle')).toMatch(/versionCode 7\n/);
   });
 
+  test('registers exactly the font families that the styles use', () => {
+    const source = project.read(`${MAIN}/java/ch/balise/app/MainApplication.kt`);
+    const registrations = [...source.matchAll(/addCustomFont\(this, "(.+?)"/g)];
+    expect(registrations.map(([, fontFamily]) => fontFamily)).toEqual(FONT_FAMILIES);
+  });
+
   test.each([
     'mipmap-xxxhdpi/ic_launcher_foreground.webp',
     'mipmap-xxxhdpi/ic_launcher_monochrome.webp',
     'drawable-xxxhdpi/notification_icon.png',
     'drawable-xxxhdpi/splashscreen_logo.png',
     'drawable-night-xxxhdpi/splashscreen_logo.png',
-  ])('has the picture %s', (file) => {
+  ])('has the image %s', (file) => {
     expect(existsSync(project.path(`${MAIN}/res/${file}`))).toBe(true);
   });
 });
@@ -154,7 +162,7 @@ describe('iOS', () => {
     expect(info.UISupportedInterfaceOrientations).toHaveLength(4);
   });
 
-  test('leaves the folder that MMKV uses out of backups, before the app starts', () => {
+  test('leaves the directory that MMKV uses out of backups, before the app starts', () => {
     const mmkv = readFileSync(
       path.join(ROOT, 'node_modules/react-native-mmkv/ios/HybridMMKVPlatformContext.swift'),
       'utf8'
@@ -191,6 +199,19 @@ describe('iOS', () => {
     expect(project.read('ios/Balise.xcodeproj/project.pbxproj')).toContain(
       'PrivacyInfo.xcprivacy in Resources'
     );
+  });
+
+  test('embeds one font for each family that the styles use, under its PostScript name', () => {
+    const xcodeProject = project.read('ios/Balise.xcodeproj/project.pbxproj');
+    const fontPaths = [...xcodeProject.matchAll(/path = "(.+?\.ttf)"/g)].map(([, file]) => file);
+    expect(read('Info.plist').UIAppFonts).toEqual(fontPaths.map((file) => path.basename(file)));
+
+    // A TrueType name table stores its strings as UTF-16BE.
+    const postScriptNames = fontPaths.map((file) => {
+      const font = readFileSync(project.path(`ios/${file}`));
+      return FONT_FAMILIES.find((name) => font.includes(Buffer.from(name, 'utf16le').swap16()));
+    });
+    expect(postScriptNames).toEqual(FONT_FAMILIES);
   });
 
   test('carries Google’s map with its key, and its build number', () => {

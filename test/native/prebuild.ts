@@ -9,7 +9,7 @@ export const ROOT = path.join(__dirname, '../..');
 const INPUTS = ['app.config.ts', 'package.json', 'assets', 'config', 'src/lib/palette.ts'];
 
 /** Runs Expo's CLI with these settings alone, whatever the shell or a `.env` file holds. */
-export async function expo(args, settings, cwd = ROOT) {
+export async function runExpo(args, settings, cwd = ROOT) {
   const { PATH, HOME } = process.env;
   const { stdout } = await promisify(execFile)(
     process.execPath,
@@ -30,16 +30,20 @@ export async function expo(args, settings, cwd = ROOT) {
   return stdout;
 }
 
-/** Generates both native projects in a temporary folder. It needs no phone SDK and no network. */
-export async function prebuild(settings) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'balise-prebuild-'));
+/** Generates both native projects in a temporary directory. It needs no phone SDK and no network. */
+export async function runPrebuild(settings) {
+  const projectDirectory = mkdtempSync(path.join(tmpdir(), 'balise-prebuild-'));
   for (const input of INPUTS)
-    cpSync(path.join(ROOT, input), path.join(folder, input), { recursive: true });
-  symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
-  await expo(['prebuild', '--no-install'], settings, folder);
+    cpSync(path.join(ROOT, input), path.join(projectDirectory, input), { recursive: true });
+  symlinkSync(
+    path.join(ROOT, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction'
+  );
+  await runExpo(['prebuild', '--no-install'], settings, projectDirectory);
   return {
-    path: (file) => path.join(folder, file),
-    read: (file) => readFileSync(path.join(folder, file), 'utf8'),
-    remove: () => rmSync(folder, { recursive: true }),
+    path: (file) => path.join(projectDirectory, file),
+    read: (file) => readFileSync(path.join(projectDirectory, file), 'utf8'),
+    remove: () => rmSync(projectDirectory, { recursive: true }),
   };
 }
