@@ -8,6 +8,12 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')
 );
 
+// Metro bundles this package's source. Its CommonJS build, which Jest resolves, lacks worklets.
+jest.mock('react-native-gesture-handler', () => require('react-native-gesture-handler/src'));
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
+
 // FlashList's own jestSetup.js refers to an export that its version 2.0 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 844 });

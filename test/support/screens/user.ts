@@ -17,8 +17,8 @@ export async function advanceTime(durationMs = ACTION_INTERVAL_MS) {
 }
 
 function isOverlay({ type, props }) {
-  const { position, top, bottom } = StyleSheet.flatten(props.style) ?? {};
-  const fillsParent = position === 'absolute' && top === 0 && bottom === 0;
+  const { position, inset } = StyleSheet.flatten(props.style) ?? {};
+  const fillsParent = position === 'absolute' && inset === 0;
   return type === 'View' && fillsParent && props.onStartShouldSetResponder?.();
 }
 
