@@ -1,6 +1,6 @@
 import { foldText } from '@balise/contract/text';
 
-import { coreWords, slipKeys, spellOut, splitWords } from './words';
+import { coreWords, PARTICLES, slipKeys, spellOut, splitWords, STREET_TYPES } from './words';
 
 const MAX_WORDS = 12;
 const MAX_NUMERALS = 4;
@@ -42,15 +42,31 @@ export function parseTypedAddress(text: string): TypedAddress {
   };
 }
 
-/** Every n-gram of `core` is looked up, because other words may be a locality or a mistyped « rue ». */
-export function getLookupKeys({ core, numerals }: TypedAddress): string[] {
-  const keys = numerals.map(({ number }) => String(number));
-  for (const start of core.keys()) {
+/** Each sequence of up to MAX_NAME_WORDS consecutive `words`, concatenated. */
+function getNgrams(words: string[]): string[] {
+  const ngrams: string[] = [];
+  for (const start of words.keys()) {
     let ngram = '';
-    for (const word of core.slice(start, start + MAX_NAME_WORDS)) {
+    for (const word of words.slice(start, start + MAX_NAME_WORDS)) {
       ngram += word;
-      keys.push(...slipKeys(ngram));
+      ngrams.push(ngram);
     }
   }
-  return [...new Set(keys)];
+  return ngrams;
+}
+
+/** Recovers a name after a missed space: « rhone » from « durhone ». */
+function stripGenericPrefixes(word: string): string[] {
+  return [...PARTICLES, ...STREET_TYPES]
+    .filter((prefix) => word.startsWith(prefix))
+    .map((prefix) => word.slice(prefix.length));
+}
+
+/** The `address_keys` of every part of the query that may be a name or a postcode. */
+export function getLookupKeys({ spellings, core, numerals }: TypedAddress): string[] {
+  const names = [...getNgrams(core), ...core.flatMap(stripGenericPrefixes)];
+  // A street type can also be the name, as in « Rue du Parc ».
+  const streetTypes = spellings[1].filter((word) => STREET_TYPES.has(word));
+  const postcodes = numerals.map(({ number }) => String(number));
+  return [...new Set([...names.flatMap(slipKeys), ...streetTypes, ...postcodes])];
 }

@@ -15,9 +15,9 @@ import {
   MEYRIN,
   NYON,
   startGeodataServer,
-  waitUntil,
 } from '../routing/geodata-server';
 import { clientOf } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 import { getSamplePath, getSegments, readSampleRoads, readSampleTrips } from './geodata-samples';
 
 const BERNEX = '46.1785,6.075';
@@ -91,10 +91,8 @@ describe('the canton, imported and served under TZ=UTC', () => {
     utcServer = spawn(process.execPath, ['--import=tsx', 'server/main.ts'], { env });
     let log = '';
     utcServer.stdout.on('data', (chunk) => (log += chunk));
-    const findUrl = () => /listening at (http[^"]+)/.exec(log)?.[1];
-    await waitUntil(findUrl);
-    callUtcServer = clientOf(findUrl());
-    await waitUntil(async () => (await getRoute({ mode: 'car' })).status !== 503);
+    callUtcServer = clientOf(await waitUntil(() => /listening at (http[^"]+)/.exec(log)[1]));
+    await waitUntil(async () => expect(await getRoute({ mode: 'car' })).toHaveProperty('steps'));
   });
   afterAll(() => utcServer && stopProcess(utcServer));
 

@@ -34,6 +34,8 @@ const QUERIES_BY_LABEL = {
   'Chemin des Grangettes 7, 1224 Chêne-Bougeries': ['ch. des Grangettes 7', 'grangetes 7 geneve'],
   'Rue Ancienne 40, 1227 Carouge': ['rue ancienne 40 carouge GE'],
   'Rue du 31-Décembre 8, 1207 Genève': ['rue du 31 decembre 8', '8 rue du 31-Décembre'],
+  'Rue du Rhône 48, 1204 Genève': ['48 rue duRhône, 1204 Genève', '48 rue dubRhône, 1204 Genève'],
+  'Rue du Parc 4, 1207 Genève': ['rue du Parc 4', '4 rue du Parc, 1207 Genève'],
   'Route de Chancy 98, 1213 Onex': ['rte de Chancy 98'],
   'Route de Chancy, 1233 Bernex': ['route de chancy bernex', 'route de Chancy 302'],
   'Route de Suisse, 1290 Versoix': ['route de Suisse', 'rte suisse'],

@@ -2,11 +2,11 @@ import path from 'node:path';
 
 import { readNetwork } from '../../server/geodata/network';
 import { EngineClient } from '../../server/routing/engine-client';
+import { waitUntil } from '../support/wait-until';
 import {
   describeWithEngine,
   expectNoticesAndWaitsServed,
   startGeodataServer,
-  waitUntil,
 } from './geodata-server';
 
 describeWithEngine('failures of the engine’s process', () => {
@@ -19,14 +19,15 @@ describeWithEngine('failures of the engine’s process', () => {
 
   const getEnginePid = () =>
     server.logLines.map((line) => JSON.parse(line).enginePid).findLast(Boolean);
-  const waitUntilRouting = () => waitUntil(async () => (await server.getRoute()).status === 200);
+  const waitUntilRouting = () =>
+    waitUntil(async () => expect((await server.getRoute()).status).toBe(200));
 
   describe('after a crash', () => {
     // The engine restarts only on the next route request.
     beforeEach(async () => {
       await waitUntilRouting();
       process.kill(getEnginePid(), 'SIGKILL');
-      await waitUntil(async () => (await server.getRoutingHealth()).engine === 'failing');
+      await waitUntil(async () => expect((await server.getRoutingHealth()).engine).toBe('failing'));
     });
 
     test('notices and waits are served', () => expectNoticesAndWaitsServed(server.call));

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 
 import { ensureDemoGeodata } from '../../dev/geodata/ensure';
 import { withMigratedDatabase } from '../../server/database/migrate';
@@ -9,9 +8,7 @@ import { importGeodata } from '../../server/geodata/import-geodata';
 import { readNetwork } from '../../server/geodata/network';
 import { canLoadEngine } from '../../server/routing/engine-support';
 import { aNotice, aSecret, startTestServer } from '../support/test-server';
-
-const WAIT_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 100;
+import { waitUntil } from '../support/wait-until';
 
 export const MEYRIN = '46.2335,6.08';
 export const HUG = '46.1926,6.147';
@@ -33,14 +30,6 @@ export const getRides = (route) => route.steps.flatMap((step) => step.transit ??
 export const getInstructions = (route) =>
   route.steps.map((step) => step.instruction.replaceAll('\u00a0', ' '));
 
-export async function waitUntil(condition) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await condition())) {
-    if (Date.now() > deadline) throw new Error(`Timed out waiting for ${condition}`);
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-}
-
 export async function expectNoticesAndWaitsServed(call) {
   const announcement = await call('POST', '/announcements', { bearer: aSecret(), body: aNotice() });
   expect(announcement.status).toBe(201);
@@ -58,8 +47,10 @@ export async function startGeodataServer() {
   async function waitUntilLatestBuildIsServed() {
     const network = await readNetwork(geodataDir);
     if (!network) return;
-    const isEngineStarted = () => server.logLines.some((line) => line.includes(network.build));
-    await waitUntil(async () => (await getRoute()).status !== 503 && isEngineStarted());
+    await waitUntil(async () => {
+      expect((await getRoute()).status).not.toBe(503);
+      expect(server.logLines.join()).toContain(network.build);
+    });
   }
 
   return {
