@@ -16,10 +16,11 @@ export async function advanceTime(durationMs = ACTION_INTERVAL_MS) {
   }
 }
 
-function isOverlay({ type, props }) {
-  const { position, inset } = StyleSheet.flatten(props.style) ?? {};
-  const fillsParent = position === 'absolute' && inset === 0;
-  return type === 'View' && fillsParent && props.onStartShouldSetResponder?.();
+function isOverlay(node) {
+  if (node.type !== 'View') return false;
+  const { style, onStartShouldSetResponder } = node.props;
+  const { position, inset } = StyleSheet.flatten(style) ?? {};
+  return position === 'absolute' && inset === 0 && onStartShouldSetResponder?.();
 }
 
 const getHostParent = ({ parent }) =>
