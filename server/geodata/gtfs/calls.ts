@@ -10,7 +10,7 @@ const PLATFORM = 0;
 const NOT_AVAILABLE = 1;
 const BY_RESERVATION = 2;
 
-export interface Stop extends Point {
+interface Stop extends Point {
   id: number;
   name: string;
 }
