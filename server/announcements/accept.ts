@@ -21,6 +21,15 @@ import { toStatus } from './status';
 // An insert is tried again if its reference was taken, or the notice in its way has just ended.
 const MAX_TRIES = 3;
 
+let genevaDateCache = { minute: NaN, date: '' };
+
+/** Cached for each minute, because `genevaClock` makes a slow `Intl` call. */
+function getGenevaDate(now: number): string {
+  const minute = Math.floor(now / MINUTE_MS);
+  if (genevaDateCache.minute !== minute) genevaDateCache = { minute, date: genevaClock(now).date };
+  return genevaDateCache.date;
+}
+
 function newRow(request: AnnouncementRequest, secretHash: Buffer, now: number): AnnouncementRow {
   const { id, installId, departmentId, ...details } = request;
   const expectedAt = now + request.etaMinutes * MINUTE_MS;
@@ -101,7 +110,7 @@ export async function acceptNotice(
   caller: Caller
 ) {
   const { birthDate, patientType, summary } = request;
-  const today = genevaClock(context.now()).date;
+  const today = getGenevaDate(context.now());
   const fault = birthDateProblem(birthDate, today, { patientType, ageBand: summary?.ageBand });
 
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {

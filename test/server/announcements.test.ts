@@ -1,5 +1,5 @@
 import { announcementStatusSchema } from '@balise/contract/announcement';
-import { genevaClock, HOUR_MS, MINUTE_MS } from '@balise/contract/geneva-time';
+import { DAY_MS, genevaClock, HOUR_MS, MINUTE_MS } from '@balise/contract/geneva-time';
 
 import { aDepartment, aSecret } from '../support/test-server';
 import { AWKWARD_NOTE, phoneOf, problem, serverWith, SUMMARY } from './support';
@@ -150,4 +150,13 @@ test('a notice needs a department that accepts it, and a birth date that fits', 
     expect((await send(fields)).body).toMatchObject({ detail: `body/birthDate ${fault}` });
   }
   expect((await send({ patientType: 'child', birthDate: today })).status).toBe(201);
+});
+
+test('a birth date is checked against the current day, not the day of an earlier notice', async () => {
+  const server = await serverWith();
+  const birthDate = genevaClock(server.now() + 2 * DAY_MS).date;
+  const phone = phoneOf(server, { patientType: 'child', birthDate });
+  expect((await phone.send()).status).toBe(400);
+  server.advanceClock(2 * DAY_MS);
+  expect((await phone.send()).status).toBe(201);
 });
