@@ -12,7 +12,7 @@ function getText(node) {
   return typeof node === 'string' ? node : node.children.map(getText).join(' ');
 }
 
-export const getAccessibleName = (element) =>
+const getAccessibleName = (element) =>
   (element.props.accessibilityLabel ?? getText(element)).replace(/\s+/g, ' ').trim();
 
 /** In display order. */
