@@ -42,7 +42,7 @@ async function insertBatch(context: Context, candidates: readonly Candidate[]): 
         details, state, revision, sent_at, expected_at, expires_at
       FROM candidates
       WHERE department_id IN (SELECT id FROM departments WHERE ${isAccepting(context)})
-        -- A scalar subquery always uses the index, whereas NOT EXISTS may be planned as a scan.
+        -- A scalar subquery is one lookup for each row, where NOT EXISTS may be planned as a scan.
         AND (SELECT true FROM retired_references WHERE reference = candidates.reference) IS NULL
         AND NOT EXISTS (${selectExhaustedQuotas(sql`candidates.quotas`, context.now())})
       ON CONFLICT DO NOTHING

@@ -39,7 +39,7 @@ export function selectExhaustedQuotas(quotas: RawBuilder<unknown>, now: number) 
   return sql<Quota & { started_at: Date }>`
     SELECT quota.*, counter.started_at
     FROM jsonb_to_recordset(${quotas}) AS quota (key text, allowed integer, description text),
-      -- LIMIT forces an index lookup for each key, where a join may be planned as a scan.
+      -- LIMIT forces one lookup for each key, where a join may be planned as a scan.
       LATERAL (SELECT used, started_at FROM quotas WHERE key = quota.key LIMIT 1) AS counter
     WHERE counter.used >= quota.allowed AND counter.started_at > ${new Date(now - HOUR_MS)}`;
 }
