@@ -54,6 +54,7 @@ export async function startServer(
 
   try {
     await serveOpenApi(app);
+    // Added before the metrics: timing these in-memory reads would cost a tenth of their throughput.
     const board = await serveBoard(app, context);
     const metricsUrl = await serveMetrics(app, context, board);
     const delivery = await startDelivery(context);

@@ -6,14 +6,7 @@ import { type Settings } from '../settings';
 import { refuseBrokenHttp, replyWithProblem } from './errors';
 import { loggingOptions, type LogStream } from './logging';
 import { ProblemError } from './problem';
-
-// Every reply is JSON for a program: no browser may run, frame or keep it.
-const SECURITY_HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'strict-transport-security': 'max-age=31536000',
-  'x-content-type-options': 'nosniff',
-};
+import { SECURITY_HEADERS } from './security-headers';
 
 /** A Fastify instance with validation, error handling, headers and limits, and no routes. */
 export async function createApp(settings: Settings, logStream?: LogStream) {

@@ -1,30 +1,34 @@
 import { type FastifyReply, type FastifyRequest } from 'fastify';
 
 import { hashOf } from '../lib/hash';
+import { SECURITY_HEADERS } from './security-headers';
 
-function prepare(body: string) {
-  const etag = `"${hashOf(body).toString('base64url', 0, 12)}"`;
-  const headers = { etag, 'cache-control': 'no-cache' };
-  return {
-    etag,
-    bytes: Buffer.from(body),
-    unchangedHeaders: headers,
-    headers: { ...headers, 'content-type': 'application/json; charset=utf-8' },
+function prepareResponse(json: string) {
+  const body = Buffer.from(json);
+  const etag = `"${hashOf(json).toString('base64url', 0, 12)}"`;
+  const notModifiedHeaders = { ...SECURITY_HEADERS, etag, 'cache-control': 'no-cache' };
+  const headers = {
+    ...notModifiedHeaders,
+    'content-type': 'application/json; charset=utf-8',
+    'content-length': String(body.length),
   };
+  return { etag, body, headers, notModifiedHeaders };
 }
 
 /** A list that is serialised when it is stored, instead of for each of its many readers. */
 export function createSnapshot<Item>() {
-  let current = prepare('[]');
+  let current = prepareResponse('[]');
   return {
     store(items: Item[]): void {
-      current = prepare(JSON.stringify(items));
+      current = prepareResponse(JSON.stringify(items));
     },
     serve(request: FastifyRequest, reply: FastifyReply): void {
+      // The response is complete, so Fastify's reply pipeline would only add cost.
+      const response = reply.hijack().raw;
       if (request.headers['if-none-match']?.includes(current.etag)) {
-        reply.code(304).headers(current.unchangedHeaders).send();
+        response.writeHead(304, current.notModifiedHeaders).end();
       } else {
-        reply.headers(current.headers).send(current.bytes);
+        response.writeHead(200, current.headers).end(current.body);
       }
     },
   };

@@ -5,13 +5,17 @@ import { type Context } from '../context';
 import { type App } from '../http/app';
 import { createGauges } from './gauges';
 
-/** Times `app`, and serves the metrics on loopback whatever `HOST` is. Returns their address. */
+/**
+ * Times the routes that are added to `app` after this call, and serves the metrics on loopback
+ * regardless of `HOST`. Returns their URL.
+ */
 export async function serveMetrics(app: App, context: Context, board: Board): Promise<string> {
   const { metrics, settings, log } = context;
-  app.addHook('onResponse', (request, reply, done) => {
-    const route = request.routeOptions.url ?? 'unknown';
-    metrics.observeRequest(request.method, route, reply.statusCode, reply.elapsedTime);
-    done();
+  app.addHook('onRoute', (route) => {
+    route.onResponse = (request, reply, done) => {
+      metrics.observeRequest(request.method, route.url, reply.statusCode, reply.elapsedTime);
+      done();
+    };
   });
 
   const updateGauges = createGauges(context, board);
