@@ -10,30 +10,32 @@ const YEARS: Record<AgeBand, { from: number; before: number }> = {
   adult: { from: 16, before: Infinity },
 };
 
-const yearsText = (years: number) => `${years}\u00a0${years > 1 ? 'ans' : 'an'}`;
+const formatYears = (years: number) => `${years}\u00a0${years > 1 ? 'ans' : 'an'}`;
 
-export function overlap(some: Ages = AGE_BANDS, others: Ages = AGE_BANDS): boolean {
-  return some.some((age) => others.includes(age));
+export function hasCommonAgeBand(first: Ages = AGE_BANDS, second: Ages = AGE_BANDS): boolean {
+  return first.some((age) => second.includes(age));
 }
 
-/** Words a run of neighbouring bands. */
-export function agesText(ages: Ages = AGE_BANDS): string {
+/** `ages` must be contiguous. */
+export function formatAgeRange(ages: Ages = AGE_BANDS): string {
   const from = Math.min(...ages.map((age) => YEARS[age].from));
   const before = Math.max(...ages.map((age) => YEARS[age].before));
   const bounds = [
-    from > 0 && `dès ${yearsText(from)}`,
-    before < Infinity && `avant ${yearsText(before)}`,
+    from > 0 && `dès ${formatYears(from)}`,
+    before < Infinity && `avant ${formatYears(before)}`,
   ];
   return bounds.filter(Boolean).join(', ') || 'tous';
 }
 
-/** Every sentence that someone of these ages can read, those for some ages only being marked. */
-export function proseText(prose: Prose, ages?: Ages): string {
+/** Joins the sentences of `prose` that apply to `ages`, labelling the age-restricted ones. */
+export function formatProse(prose: Prose, ages?: Ages): string {
   if (typeof prose === 'string') return prose;
   if ('text' in prose)
-    return overlap(prose.ages, ages) ? `_[${agesText(prose.ages)}\u00a0: ${prose.text}]_` : '';
+    return hasCommonAgeBand(prose.ages, ages)
+      ? `_[${formatAgeRange(prose.ages)}\u00a0: ${prose.text}]_`
+      : '';
   return prose
-    .map((part) => proseText(part, ages))
+    .map((part) => formatProse(part, ages))
     .filter(Boolean)
     .join(' ');
 }

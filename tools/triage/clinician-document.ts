@@ -11,7 +11,7 @@ import { SITUATIONS, USUAL_SITUATIONS } from '@/triage/content/situations';
 import { type Source, SOURCES } from '@/triage/content/sources';
 import { CONTENT_VERSION } from '@/triage/content/version';
 
-import { agesText, overlap, proseText } from './age-wording';
+import { formatAgeRange, formatProse, hasCommonAgeBand } from './age-wording';
 import { DEPARTURES } from './departures';
 
 const INTRODUCTION = [
@@ -53,7 +53,7 @@ function signTable(...groups: [Level, readonly Sign[]][]): string {
       signs.map((sign) => [
         level,
         sign.text,
-        agesText(sign.ages),
+        formatAgeRange(sign.ages),
         sourceText(sign.source),
         pointersText(sign),
       ])
@@ -65,17 +65,17 @@ function complaintSection(complaint: Complaint): string[] {
   const { alwaysConsult, consultAfterDays, consultFromPain, consultFromFeverC, advice } = complaint;
   const situationLevels = { ...USUAL_SITUATIONS, ...complaint.situations };
   const situations = SITUATIONS.flatMap(({ id, text, ages }) =>
-    situationLevels[id] && id !== complaint.implies && overlap(ages, complaint.ages)
+    situationLevels[id] && id !== complaint.implies && hasCommonAgeBand(ages, complaint.ages)
       ? [`${text} (${situationLevels[id]})`]
       : []
   );
   const levels: Level[] = advice.consultIf ? [1, 2, 3, 4] : [1, 2, 3];
   const facts = {
-    Âges: agesText(complaint.ages),
+    Âges: formatAgeRange(complaint.ages),
     'Mots de recherche': complaint.synonyms,
     'Gestes et orientation': pointersText(complaint),
     'Situations, avec le niveau que chacune donne seule': situations.join(' ; '),
-    'Au moins niveau 3': alwaysConsult && proseText(alwaysConsult),
+    'Au moins niveau 3': alwaysConsult && formatProse(alwaysConsult),
     'Niveau 3 au-delà de': consultAfterDays && `${consultAfterDays} jours`,
     'Niveau 3 dès une douleur de': consultFromPain && `${consultFromPain} sur 10`,
     'Niveau 3 dès une fièvre de': consultFromFeverC && `${consultFromFeverC}\u00a0°C`,
@@ -90,7 +90,9 @@ function complaintSection(complaint: Complaint): string[] {
       ['Niveau', 'À faire', 'À éviter', 'Recours plus urgent si'],
       levels.map((level) => [
         level,
-        ...Object.values(adviceAt(level, advice)).map((prose) => proseText(prose, complaint.ages)),
+        ...Object.values(adviceAt(level, advice)).map((prose) =>
+          formatProse(prose, complaint.ages)
+        ),
       ])
     ),
   ];
@@ -103,16 +105,16 @@ export function clinicianDocument(): string[] {
     ...INTRODUCTION,
     '## Signes demandés pour tout motif',
     signTable([1, [...OPENING_SIGNS, ...Object.values(VITAL)]], [2, VERY_UNWELL]),
-    ...OPENING_SIGNS.map(({ question = [], hint = [] }) => proseText([question, hint])),
+    ...OPENING_SIGNS.map(({ question = [], hint = [] }) => formatProse([question, hint])),
     '## Situations',
     table(
       ['Situation', 'Âges', 'Source'],
-      SITUATIONS.map(({ text, ages, source }) => [text, agesText(ages), sourceText(source)])
+      SITUATIONS.map(({ text, ages, source }) => [text, formatAgeRange(ages), sourceText(source)])
     ),
     '## Signes ajoutés pendant la grossesse et après un accouchement',
     signTable([1, MATERNAL.call], [2, MATERNAL.emergency]),
     '## Douleur, durée et température',
-    ...MEASURES.map(({ text, hint }) => proseText([text, hint])),
+    ...MEASURES.map(({ text, hint }) => formatProse([text, hint])),
     table(
       ['Durée', 'Poids'],
       DURATIONS.map(({ label, weight }) => [label, weight])
@@ -128,7 +130,7 @@ export function clinicianDocument(): string[] {
     '## Premiers gestes',
     ...Object.values(FIRST_AID).flatMap(([title, ...steps]) => [
       `### ${title}`,
-      steps.map((step) => `- ${proseText(step)}`).join('\n'),
+      steps.map((step) => `- ${formatProse(step)}`).join('\n'),
     ]),
   ].map((block) => `${block}\n`);
 }
