@@ -68,3 +68,21 @@ test('a wide window centres the app in a column of at most 480 px', async ({ pag
   expect(width).toBeLessThanOrEqual(480);
   expect(x + width / 2).toBe(720);
 });
+
+test('the crash screen is accessible', async ({ context }) => {
+  // React logs the render error, so this test cannot use the `page` fixture.
+  const page = await context.newPage();
+  await page.addInitScript(axe.source);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.addInitScript(() => {
+    const corruptRecord = { version: 1, data: [{ id: 'corrupt' }] };
+    localStorage.setItem('balise.local.assessments', JSON.stringify(corruptRecord));
+    localStorage.setItem('balise.secure.storageKey', JSON.stringify({ version: 1, data: 'key' }));
+  });
+
+  await page.goto('/assessments');
+
+  await expect(page.getByRole('heading', { name: 'a rencontré un problème' })).toBeVisible();
+  await page.screenshot({ path: 'test-results/screens/crash.png' });
+  expect(await findAxeViolations(page)).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { addDays, lightFormat } from 'date-fns';
 
 import { type AppDriver } from './app-driver';
 import { createHospitalClient } from './hospital-client';
@@ -151,6 +152,47 @@ const visitFailureStates: Scenario = async (app, checkScreen) => {
   await checkScreen('directions-offline');
 };
 
+/** Passes the server's JSON responses for `urlPattern` through `transform`. */
+async function transformResponses(page, urlPattern, transform) {
+  await page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: transform(await response.json()) });
+  });
+}
+
+const visitUnavailableDepartments: Scenario = async (app, checkScreen) => {
+  const closedSchedule = {
+    weekly: { mon: [], tue: [], wed: [], thu: [], fri: [], sat: [], sun: [] },
+    exceptions: [
+      { date: lightFormat(addDays(new Date(), 3), 'yyyy-MM-dd'), periods: ['08:00-20:00'] },
+    ],
+  };
+  await transformResponses(app.page, '**/api/departments', (departments) =>
+    departments.map((department) =>
+      department.id === 'hug-adult' ? department : { ...department, schedule: closedSchedule }
+    )
+  );
+  await transformResponses(app.page, '**/api/announcements', (status) => ({
+    ...status,
+    delivery: 'stuck',
+  }));
+  await app.page.route('**/api/announcements/*', (route) => route.fulfill(CAPTIVE_PORTAL_RESPONSE));
+  await app.page.goto('/departments');
+  await app.getButton('La Tour Urgences adultes').scrollIntoViewIfNeeded();
+  await checkScreen('departments-closed');
+  await app.pressButton('La Tour Urgences adultes');
+  await expect(app.getButton('Annoncer mon arrivée')).toBeDisabled();
+  await checkScreen('department-closed');
+  await app.goBack();
+  await app.pressButton('HUG Urgences adultes');
+  await app.pressButton('Annoncer mon arrivée');
+  await app.pressButton('Non, aucun');
+  await app.fillForm(ADULT_FORM_VALUES);
+  await app.submitAnnouncement();
+  await expect(app.getHeading('L’équipe n’a pas reçu')).toBeVisible();
+  await checkScreen('undelivered');
+};
+
 const visitSettingsAndEmptyStates: Scenario = async (app, checkScreen) => {
   const screensByPath = {
     '/numbers': 'numbers',
@@ -177,11 +219,12 @@ const visitSettingsAndEmptyStates: Scenario = async (app, checkScreen) => {
   await checkDialog(app, checkScreen, 'delete-all', 'Supprimer toutes mes données', 'Garder');
 };
 
-/** Together, the scenarios cover every screen and dialog. They require CORNAVIN_GEOLOCATION. */
+/** Together, the scenarios cover all but the crash screen. They need CORNAVIN_GEOLOCATION. */
 export const SCREEN_SCENARIOS = {
   'self-check': visitSelfCheck,
   'other results': visitOtherResults,
   announcement: visitAnnouncement,
   'failure states': visitFailureStates,
+  'unavailable departments': visitUnavailableDepartments,
   'settings and empty states': visitSettingsAndEmptyStates,
 };
