@@ -10,7 +10,7 @@ export const TYPE_SCALE = {
   lead: { size: 20, lineHeight: 26, maxScale: 1.7 },
   title: { size: 24, lineHeight: 30, maxScale: 1.5 },
   display: { size: 28, lineHeight: 33, maxScale: 1.35 },
-  code: { size: 36, lineHeight: 44, maxScale: 1.2 },
+  code: { size: 36, lineHeight: 44, maxScale: 1 },
 } as const;
 
 /** Has no `lineHeight`, which shifts the text of a single-line TextInput off centre on iOS. */

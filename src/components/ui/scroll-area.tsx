@@ -34,7 +34,7 @@ export function ScrollArea({ as: Scroller = ScrollView, ...props }: ScrollAreaPr
       />
       {canScrollDown ? (
         <View className="pointer-events-none absolute inset-x-0 bottom-0 items-center border-t border-border bg-ground">
-          <Icon as={ChevronDown} tone="muted" size={18} />
+          <Icon as={ChevronDown} tone="primary" size={22} />
         </View>
       ) : null}
     </View>
